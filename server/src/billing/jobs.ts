@@ -1,0 +1,3 @@
+import type { Jobs } from '../jobs/queue';
+
+export const billingJobs: Jobs = () => ({ tasks: {} });

@@ -1,0 +1,3 @@
+import type { Store } from '@fernhour/domain';
+
+export type ReceiptVerifiers = Partial<Record<Store, unknown>>;

@@ -1,0 +1,21 @@
+import { pino, type Logger } from 'pino';
+import type { ReceiptVerifiers } from './billing/verifier';
+import { connect, type Database } from './db/connect';
+import type { Settings } from './settings';
+
+/** The outside services, handed in by an entry point. */
+export interface Services {
+  verifiers: ReceiptVerifiers;
+}
+
+/** What routes, jobs and operator commands share. */
+export interface Context extends Services {
+  settings: Settings;
+  db: Database;
+  log: Logger;
+}
+
+export function createContext(settings: Settings, services: Services): Context {
+  const log = pino({ level: settings.LOG_LEVEL });
+  return { ...services, settings, log, db: connect(settings.DATABASE_URL, log) };
+}

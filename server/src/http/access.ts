@@ -1,0 +1,52 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { memberFinder, type Member } from '../accounts/tokens';
+import { HttpError } from './errors';
+
+/** Who may call a route. Under `anyone`, a token is checked if one is sent; `public` reads none. */
+export type Access = 'public' | 'anyone' | 'member' | 'editor';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Defaults to `member`. Routes under /api/editor/ are for editors whatever they declare. */
+    access?: Access;
+  }
+  interface FastifyRequest {
+    caller: Member | null;
+    /** The caller, on a route that requires one. */
+    readonly member: Member;
+  }
+}
+
+const signedOut = () => new HttpError(401, 'signed_out', 'Please sign in.');
+
+/** Checks access on every route added after it, before a request's body is read. */
+export function guardRoutes(api: FastifyInstance): void {
+  const findMember = memberFinder(api.context.db);
+
+  api.decorateRequest('caller', null);
+  api.decorateRequest('member', {
+    getter() {
+      if (!this.caller) throw signedOut();
+      return this.caller;
+    },
+  });
+
+  api.addHook('onRoute', (route) => {
+    const access = route.url.startsWith('/api/editor/')
+      ? 'editor'
+      : (route.config?.access ?? 'member');
+    if (access === 'public') return;
+
+    const check = async (request: FastifyRequest) => {
+      const header = request.headers.authorization;
+      if (header === undefined && access === 'anyone') return;
+      const token = header?.match(/^Bearer (\S+)$/i)?.[1];
+      request.caller = token ? await findMember(token) : null;
+      if (!request.caller) throw signedOut();
+      if (access === 'editor' && request.caller.role !== 'editor') {
+        throw new HttpError(403, 'editors_only', 'Only editors can do this.');
+      }
+    };
+    route.onRequest = [check, ...[route.onRequest ?? []].flat()];
+  });
+}

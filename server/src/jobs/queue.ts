@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import type { CronItem, TaskList } from 'graphile-worker';
+import type { Context } from '../context';
+import type { Queryable } from '../db/connect';
+
+/** A feature's background work. Declare each task's payload in `GraphileWorker.Tasks`. */
+export type Jobs = (context: Context) => { tasks: TaskList; cron?: CronItem[] };
+
+interface JobOptions {
+  runAt?: Date;
+  maxAttempts?: number;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+}
+
+/** Adds a job. Inside a transaction, it commits or rolls back with the rest. */
+export async function enqueue<Name extends keyof GraphileWorker.Tasks>(
+  db: Queryable,
+  name: Name,
+  payload: GraphileWorker.Tasks[Name],
+  { runAt, maxAttempts, key }: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.add_job(
+      ${name}, ${JSON.stringify(payload)}::json,
+      run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null}, job_key => ${key ?? null}
+    )`);
+}
