@@ -20,7 +20,7 @@ const listed = {
   published: z.boolean(),
 };
 
-const wholeNumber = (min: number, max: number) => {
+export const wholeNumber = (min: number, max: number) => {
   const hint = `Use a whole number from ${min} to ${max}`;
   return z.int(hint).min(min, hint).max(max, hint);
 };
