@@ -52,6 +52,6 @@ export function frondPath({ pairs, spread, bend }: FrondShape): string {
 
 /** Fernhour's mark, placed in a 100 by 100 box. */
 export const LOGO = {
-  d: frondPath({ pairs: 5, spread: 0.37, bend: 0.85 }),
-  transform: 'translate(41 83) rotate(4) scale(0.7)',
+  d: frondPath({ pairs: 7, spread: 0.36, bend: 0.85 }),
+  transform: 'translate(47 82) rotate(2) scale(0.69)',
 };
