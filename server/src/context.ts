@@ -1,6 +1,7 @@
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import type { ReceiptVerifiers } from './billing/verifier';
 import { connect, type Database } from './db/connect';
+import { createLog } from './log';
 import type { Settings } from './settings';
 
 /** The outside services, handed in by an entry point. */
@@ -16,6 +17,6 @@ export interface Context extends Services {
 }
 
 export function createContext(settings: Settings, services: Services): Context {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = createLog(settings.LOG_LEVEL);
   return { ...services, settings, log, db: connect(settings.DATABASE_URL, log) };
 }

@@ -1,13 +1,19 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { billingSettingsSchema } from './billing/settings';
 
 const webAddress = (hint: string) => z.url({ protocol: /^https?$/, error: hint });
 
-const settingsSchema = z.object({
+const wholeNumber = (min: number, max: number, hint: string) =>
+  z.coerce.number(hint).int(hint).min(min, hint).max(max, hint);
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+const serverSchema = z.object({
   DATABASE_URL: z
     .string('is the address of PostgreSQL')
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  PORT: z.coerce.number('is the port to listen on').int().min(0).max(65535),
+  PORT: wholeNumber(0, 65535, 'is the port to listen on'),
   HOST: z.string().default('0.0.0.0'),
   PUBLIC_URL: webAddress(
     'is the address that members open, such as https://fernhour.example',
@@ -16,8 +22,25 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string('is the sender of sign-in mail').includes('@', 'must hold an e-mail address'),
   MEDIA_DIR: z.string('is the folder that holds media').transform((path) => resolve(path)),
   SECRET: z.string('is a random key').min(32, 'must be at least 32 random characters'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `is one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'lists IP addresses or ranges'),
+      ),
+    )
+    .optional(),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9, 'is a number of requests').default(600_000),
+  MEDIA_ACCEL_PATH: z
+    .string()
+    .regex(/^(\/[\w-]+)+$/, "is nginx's internal location for MEDIA_DIR, such as /_media")
+    .optional(),
+  EXPO_PUBLIC_SENTRY_DSN: webAddress('is the DSN that the website was built with').optional(),
 });
+
+const settingsSchema = serverSchema.and(billingSettingsSchema);
 
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -8,14 +8,15 @@ import type { InjectOptions } from 'fastify';
 import { users } from '../src/accounts/tables';
 import { issueToken } from '../src/accounts/tokens';
 import { ensureUser } from '../src/accounts/users';
-import { buildApp } from '../src/app';
+import { buildApp, type AppOptions } from '../src/app';
 import { entitlements } from '../src/billing/tables';
-import { contentItems } from '../src/catalogue/tables';
+import { contentItems, recipes } from '../src/catalogue/tables';
 import { createContext, type Services } from '../src/context';
 import { migrate } from '../src/db/migrate';
 import { readSettings } from '../src/settings';
 import { assets } from '../src/uploads/tables';
 import { scratchDatabase } from './database';
+import { startInbox } from './inbox';
 
 type MemberFields = Partial<typeof users.$inferInsert> & {
   entitlement?: Partial<typeof entitlements.$inferInsert>;
@@ -25,15 +26,17 @@ type MemberFields = Partial<typeof users.$inferInsert> & {
 export async function startTestServer({
   env = {},
   services = {},
-}: { env?: Record<string, string>; services?: Partial<Services> } = {}) {
+  ...appOptions
+}: AppOptions & { env?: Record<string, string>; services?: Partial<Services> } = {}) {
   const database = await scratchDatabase();
+  const inbox = await startInbox();
   const mediaDir = await mkdtemp(join(tmpdir(), 'fernhour-media-'));
   const fullEnv = {
     DATABASE_URL: database.url,
     PORT: '0',
     HOST: '127.0.0.1',
     PUBLIC_URL: 'http://localhost',
-    SMTP_URL: 'smtp://localhost',
+    SMTP_URL: inbox.smtpUrl,
     MAIL_FROM: 'Fernhour <hello@fernhour.test>',
     MEDIA_DIR: mediaDir,
     SECRET: randomBytes(32).toString('hex'),
@@ -43,16 +46,21 @@ export async function startTestServer({
   const context = createContext(readSettings(fullEnv), { verifiers: {}, ...services });
   const { db } = context;
   await migrate(db);
-  const app = await buildApp(context);
+  const app = await buildApp(context, appOptions);
 
   const callAs =
     (token?: string) =>
-    (method: InjectOptions['method'], path: string, payload?: InjectOptions['payload']) =>
+    (
+      method: InjectOptions['method'],
+      path: string,
+      payload?: InjectOptions['payload'],
+      headers?: InjectOptions['headers'],
+    ) =>
       app.inject({
         method,
         url: `/api${path}`,
         payload,
-        headers: token ? { authorization: `Bearer ${token}` } : {},
+        headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
       });
 
   return {
@@ -60,6 +68,7 @@ export async function startTestServer({
     context,
     db,
     env: fullEnv,
+    inbox,
     callAs,
     /** Calls the API as a visitor. */
     call: callAs(),
@@ -102,10 +111,32 @@ export async function startTestServer({
       return item;
     },
 
+    async addRecipe(fields: Partial<typeof recipes.$inferInsert> = {}) {
+      const [recipe] = await db
+        .insert(recipes)
+        .values({
+          title: 'Overnight Oats',
+          published: true,
+          mealType: 'breakfast',
+          prepMin: 10,
+          servings: 2,
+          ingredients: [{ qty: '1 cup', item: 'rolled oats' }],
+          stepsMd: '1. Stir and chill.',
+          ...fields,
+        })
+        .returning();
+      if (!recipe) throw new Error('The recipe was not stored');
+      return recipe;
+    },
+
     async stop() {
       await app.close();
       await db.$client.end();
-      await Promise.all([database.drop(), rm(mediaDir, { recursive: true, force: true })]);
+      await Promise.all([
+        database.drop(),
+        inbox.stop(),
+        rm(mediaDir, { recursive: true, force: true }),
+      ]);
     },
   };
 }

@@ -10,9 +10,11 @@ import {
   boolean,
   check,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   smallint,
   text,
   uuid,
@@ -42,6 +44,9 @@ export const users = pgTable(
     deletedAt: instant(),
   },
   (t) => [
+    index('users_deleted')
+      .on(t.deletedAt)
+      .where(sql`${t.deletedAt} is not null`),
     check('users_email_lower', sql`${t.email} = lower(btrim(${t.email}))`),
     check('users_email_until_deleted', sql`(${t.email} is null) = (${t.deletedAt} is not null)`),
     check('users_preferred_minutes', sql`${t.preferredMinutes} in (15, 20, 30)`),
@@ -58,4 +63,34 @@ export const tokens = pgTable(
   'tokens',
   { hash: text().primaryKey(), userId: ownerId(), createdAt: instantNow() },
   (t) => [index('tokens_user').on(t.userId)],
+);
+
+/** Open sign-in codes. Address and code are both keyed hashes, so a row tells nothing. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    addressHash: text().notNull(),
+    codeHash: text().notNull(),
+    wrongTries: smallint().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index('sign_in_codes_address').on(t.addressHash)],
+);
+
+/** How much of a limit has been used, by a keyed hash of the limit's name and its subject. */
+export const allowances = pgTable('allowances', {
+  key: text().primaryKey(),
+  used: integer().notNull(),
+  renewsAt: instant().notNull(),
+});
+
+/** The Idempotency-Key of each write that took effect. */
+export const appliedWrites = pgTable(
+  'applied_writes',
+  { userId: ownerId(), key: uuid().notNull(), appliedAt: instantNow() },
+  (t) => [
+    primaryKey({ columns: [t.userId, t.key] }),
+    index('applied_writes_age').using('brin', t.appliedAt),
+  ],
 );

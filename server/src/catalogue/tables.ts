@@ -17,6 +17,7 @@ import {
   pgTable,
   smallint,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantNow } from '../db/columns';
@@ -44,12 +45,16 @@ const listed = () => ({
   published: boolean().notNull().default(false),
 });
 
-export const trainers = pgTable('trainers', {
-  ...edited(),
-  name: text().notNull(),
-  bio: text().notNull().default(''),
-  photoId: assetId(),
-});
+export const trainers = pgTable(
+  'trainers',
+  {
+    ...edited(),
+    name: text().notNull(),
+    bio: text().notNull().default(''),
+    photoId: assetId(),
+  },
+  (t) => [uniqueIndex('trainers_name').on(sql`lower(${t.name})`)],
+);
 
 export const contentItems = pgTable(
   'content_items',
@@ -127,3 +132,9 @@ export const affirmations = pgTable(
     ),
   ],
 );
+
+/** One row, which a trigger changes whenever a transaction changes what the catalogue shows. */
+export const catalogueRevision = pgTable('catalogue_revision', {
+  single: boolean().primaryKey().default(true),
+  revision: text().notNull(),
+});

@@ -1,6 +1,6 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { memberFinder, type Member } from '../accounts/tokens';
-import { HttpError } from './errors';
+import { HttpError, signedOut } from './errors';
 
 /** Who may call a route. Under `anyone`, a token is checked if one is sent; `public` reads none. */
 export type Access = 'public' | 'anyone' | 'member' | 'editor';
@@ -17,7 +17,8 @@ declare module 'fastify' {
   }
 }
 
-const signedOut = () => new HttpError(401, 'signed_out', 'Please sign in.');
+export const accessOf = ({ url, config }: Pick<RouteOptions, 'url' | 'config'>): Access =>
+  url.startsWith('/api/editor/') ? 'editor' : (config?.access ?? 'member');
 
 /** Checks access on every route added after it, before a request's body is read. */
 export function guardRoutes(api: FastifyInstance): void {
@@ -32,9 +33,7 @@ export function guardRoutes(api: FastifyInstance): void {
   });
 
   api.addHook('onRoute', (route) => {
-    const access = route.url.startsWith('/api/editor/')
-      ? 'editor'
-      : (route.config?.access ?? 'member');
+    const access = accessOf(route);
     if (access === 'public') return;
 
     const check = async (request: FastifyRequest) => {

@@ -1,14 +1,25 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError } from './errors';
+import { HttpError, TooManyRequests } from './errors';
+
+// Fastify's own messages are for programmers, and some repeat what was sent.
+const FRAMEWORK_REFUSALS: Record<number, [code: string, message: string]> = {
+  413: ['too_large', 'That is too large to send.'],
+  414: ['too_large', 'That address is too long.'],
+  415: ['unsupported_type', 'That kind of content is not accepted here.'],
+  416: ['bad_range', 'That range is outside the file.'],
+};
 
 function explain(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
-  const [fault] = error.validation ?? [];
-  if (fault)
-    return new HttpError(400, 'invalid', `${fault.instancePath.slice(1)}: ${fault.message}`);
-  if (error.statusCode && error.statusCode < 500)
-    return new HttpError(error.statusCode, 'invalid', error.message);
-  return new HttpError(500, 'internal', 'Something went wrong on our side. Please try again.');
+  const { statusCode = 500 } = error;
+  if (statusCode >= 500) {
+    return new HttpError(500, 'internal', 'Something went wrong on our side. Please try again.');
+  }
+  const [code, message] = FRAMEWORK_REFUSALS[statusCode] ?? [
+    'invalid',
+    'That request could not be read. Check its address and its JSON.',
+  ];
+  return new HttpError(statusCode, code, message);
 }
 
 export function handleError(
@@ -17,6 +28,10 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message } = explain(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'A request failed');
-  reply.code(statusCode).send({ code, message });
+  if (statusCode >= 500) {
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({ err: error, route }, 'A request failed');
+  }
+  if (error instanceof TooManyRequests) reply.header('retry-after', error.retryAfterSec);
+  reply.code(statusCode).header('cache-control', 'no-store').send({ code, message });
 }

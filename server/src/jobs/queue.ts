@@ -9,6 +9,8 @@ export type Jobs = (context: Context) => { tasks: TaskList; cron?: CronItem[] };
 interface JobOptions {
   runAt?: Date;
   maxAttempts?: number;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
 }
@@ -18,11 +20,12 @@ export async function enqueue<Name extends keyof GraphileWorker.Tasks>(
   db: Queryable,
   name: Name,
   payload: GraphileWorker.Tasks[Name],
-  { runAt, maxAttempts, key }: JobOptions = {},
+  { runAt, maxAttempts, priority, key }: JobOptions = {},
 ): Promise<void> {
   await db.execute(sql`
     select graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null}, job_key => ${key ?? null}
+      run_at => ${runAt ?? null}, max_attempts => ${maxAttempts ?? null},
+      priority => ${priority ?? null}, job_key => ${key ?? null}
     )`);
 }

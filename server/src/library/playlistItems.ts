@@ -1,0 +1,129 @@
+import { LIMITS, placeInPlaylist } from '@fernhour/domain';
+import { idSchema, placementSchema } from '@fernhour/domain/schemas';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { appliedWrites } from '../accounts/tables';
+import { idempotencyKey, mustExist } from '../accounts/writes';
+import type { Database } from '../db/connect';
+import { refusal } from '../http/errors';
+import { idParams, noContent, type Routes } from '../http/routes';
+import { itemOrder } from './playlists';
+import { playlistItems, playlists } from './tables';
+
+type ItemRequest = FastifyRequest<{ Params: { id: string; contentId: string } }>;
+
+const given = sql.placeholder;
+const thePlaylist = and(eq(playlists.userId, given('userId')), eq(playlists.id, given('id')));
+const applied = sql<boolean>`exists (
+  select from applied_writes where user_id = ${given('userId')} and key = ${given('key')})`;
+
+/** These are the busiest writes, so each is one statement where `writeOnce` would take six. */
+function prepareQueries(db: Database) {
+  /** Starts a statement that revises the playlist, and records the write's key, on a condition. */
+  const revisingIf = (condition: SQL) => {
+    const revise = db
+      .update(playlists)
+      .set({ revision: sql`revision + 1`, updatedAt: sql`now()` })
+      .where(and(thePlaylist, condition))
+      .returning({ userId: playlists.userId, id: playlists.id });
+    const record = db
+      .insert(appliedWrites)
+      .select(
+        sql`select user_id, ${given('key')}, now() from revised where ${given('key')}::uuid is not null`,
+      )
+      .onConflictDoNothing();
+    return db.with(db.$with('revised').as(revise), db.$with('recorded').as(record));
+  };
+
+  return {
+    read: db
+      .select({
+        revision: playlists.revision,
+        order: itemOrder,
+        applied,
+        published: sql<boolean | null>`(
+          select published from content_items as item where item.id = ${given('contentId')})`,
+      })
+      .from(playlists)
+      .where(thePlaylist)
+      .prepare('playlist_order'),
+
+    /** Stores the item's place and any that it shifts, unless the playlist has changed since `read`. */
+    write: revisingIf(eq(playlists.revision, given('revision')))
+      .insert(playlistItems)
+      .select(
+        sql`select revised.*, placed.*
+            from revised, unnest(${given('order')}::uuid[]) with ordinality as placed (item, place)
+            where item = ${given('contentId')} or (item, place) not in (
+              select content_id, position from playlist_items
+              where user_id = ${given('userId')} and playlist_id = ${given('id')})`,
+      )
+      .onConflictDoUpdate({
+        target: [playlistItems.userId, playlistItems.playlistId, playlistItems.contentId],
+        set: { position: sql`excluded.position` },
+      })
+      .prepare('playlist_place'),
+
+    // Asking for the revised playlist locks it before its item, as `write` does.
+    remove: revisingIf(not(applied))
+      .delete(playlistItems)
+      .where(
+        sql`(user_id, playlist_id) = (select * from revised) and content_id = ${given('contentId')}`,
+      )
+      .prepare('playlist_remove'),
+  };
+}
+
+const entryOf = (request: ItemRequest) => ({
+  userId: request.member.id,
+  key: idempotencyKey(request),
+  ...request.params,
+});
+
+export const playlistItemRoutes: Routes = async (api) => {
+  const { read, write, remove } = prepareQueries(api.context.db);
+  const params = idParams.extend({ contentId: idSchema });
+
+  /** False when another edit got in first. No lock is held, and some edit always succeeds. */
+  async function tryPlacing(request: ItemRequest, after?: string | null) {
+    const entry = entryOf(request);
+    const [playlist] = await read.execute(entry);
+    if (!playlist) throw refusal(mustExist(request) ? 412 : 404, 'playlist_gone');
+    if (playlist.applied) return true;
+
+    const order = placeInPlaylist(playlist.order, entry.contentId, after);
+    if (order.length > playlist.order.length) {
+      if (mustExist(request)) throw refusal(412, 'item_gone');
+      if (!playlist.published) throw refusal(404, 'item_gone');
+      if (order.length > LIMITS.playlistItems) throw refusal(409, 'playlist_full');
+    }
+    const { rowCount } = await write.execute({ revision: playlist.revision, order, ...entry });
+    return rowCount !== 0;
+  }
+
+  api.put(
+    '/playlists/:id/items/:contentId',
+    {
+      schema: {
+        summary: 'Add or move an item: last, after another, or first when afterContentId is null',
+        params,
+        body: placementSchema,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      let placed = false;
+      while (!placed) placed = await tryPlacing(request, request.body.afterContentId);
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/playlists/:id/items/:contentId',
+    { schema: { summary: 'Remove an item, if it is there', params, response: noContent } },
+    async (request, reply) => {
+      await remove.execute(entryOf(request));
+      return reply.code(204).send();
+    },
+  );
+};
