@@ -1,6 +1,7 @@
-import { dayNumber, mondayOf, shiftDate, type LocalDate } from './calendar';
-import type { DayRun, Progress, Session } from './schemas/session';
-import type { Category } from './vocabulary';
+import { dayNumber, localDateOf, mondayOf, shiftDate, weekOf, type LocalDate } from './calendar';
+import type { ContentSummary } from './schemas/catalogue';
+import type { DayRun, Progress, Session, SessionCheckpoint } from './schemas/session';
+import { CATEGORY_OF, type Category } from './vocabulary';
 
 export const isCompleted = (secondsPlayed: number, durationSec: number): boolean =>
   secondsPlayed * 10 >= durationSec * 9;
@@ -25,7 +26,25 @@ export function streakDays(completedRuns: readonly DayRun[], today: LocalDate): 
 
 export const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
 
+/** The session that the server will make of a checkpoint. Until then its `clientId` serves as its id. */
+export const sessionOf = (checkpoint: SessionCheckpoint, item: ContentSummary): Session => ({
+  ...checkpoint,
+  id: checkpoint.clientId,
+  completed: isCompleted(checkpoint.secondsPlayed, item.durationSec),
+  localDate: localDateOf(Date.parse(checkpoint.startedAt), checkpoint.timezone),
+  title: item.title,
+  category: CATEGORY_OF[item.type],
+  durationSec: item.durationSec,
+});
+
 type Played = Pick<Session, 'localDate' | 'category' | 'secondsPlayed'>;
+
+function addUp(played: readonly Played[]) {
+  const seconds: Record<Category, number> = { meditate: 0, breathe: 0, sleep: 0, move: 0 };
+  for (const { category, secondsPlayed } of played) seconds[category] += secondsPlayed;
+  const { meditate, breathe, sleep, move } = seconds;
+  return { seconds, minutes: wholeMinutes(meditate + breathe + sleep + move) };
+}
 
 /** Minutes from Monday to Sunday of today's week. The total is rounded once, from all its seconds. */
 export function weekTotals(
@@ -34,18 +53,31 @@ export function weekTotals(
 ): Omit<Progress, 'streakDays'> {
   const monday = mondayOf(today);
   const sunday = shiftDate(monday, 6);
-  const seconds: Record<Category, number> = { meditate: 0, breathe: 0, sleep: 0, move: 0 };
-  for (const { localDate, category, secondsPlayed } of played) {
-    if (localDate >= monday && localDate <= sunday) seconds[category] += secondsPlayed;
-  }
-  const { meditate, breathe, sleep, move } = seconds;
+  const { seconds, minutes } = addUp(
+    played.filter(({ localDate }) => localDate >= monday && localDate <= sunday),
+  );
   return {
-    weekMinutes: wholeMinutes(meditate + breathe + sleep + move),
+    weekMinutes: minutes,
     weekMinutesByCategory: {
-      meditate: wholeMinutes(meditate),
-      breathe: wholeMinutes(breathe),
-      sleep: wholeMinutes(sleep),
-      move: wholeMinutes(move),
+      meditate: wholeMinutes(seconds.meditate),
+      breathe: wholeMinutes(seconds.breathe),
+      sleep: wholeMinutes(seconds.sleep),
+      move: wholeMinutes(seconds.move),
     },
   };
 }
+
+export interface WeekDay {
+  date: LocalDate;
+  minutes: number;
+  seconds: Record<Category, number>;
+  /** The day holds a completed session, so it counts towards a streak. */
+  completed: boolean;
+}
+
+/** Today's week, Monday first. */
+export const weekDays = (sessions: readonly Session[], today: LocalDate): WeekDay[] =>
+  weekOf(today).map((date) => {
+    const played = sessions.filter(({ localDate }) => localDate === date);
+    return { date, ...addUp(played), completed: played.some(({ completed }) => completed) };
+  });
