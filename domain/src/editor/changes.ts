@@ -5,7 +5,6 @@ export const SUBJECT_KINDS = ['item', 'recipe', 'trainer', 'affirmation'] as con
 export type SubjectKind = (typeof SUBJECT_KINDS)[number];
 
 export const CHANGE_ACTIONS = ['created', 'updated', 'published', 'hidden', 'deleted'] as const;
-export type ChangeAction = (typeof CHANGE_ACTIONS)[number];
 
 /** How a change was made: in a form, by importing a sheet, or by an operator's command. */
 export const CHANGE_CHANNELS = ['console', 'import', 'operator'] as const;
@@ -23,3 +22,15 @@ export const changeSchema = z.object({
   fields: z.array(z.string()),
 });
 export type Change = z.infer<typeof changeSchema>;
+
+export const changeQuerySchema = z.object({
+  subjectId: idSchema.optional(),
+  cursor: z.coerce.number().int().min(1).optional(),
+});
+export type ChangeQuery = z.infer<typeof changeQuerySchema>;
+
+export const changePageSchema = z.object({
+  items: z.array(changeSchema),
+  nextCursor: z.int().nullable(),
+});
+export type ChangePage = z.infer<typeof changePageSchema>;

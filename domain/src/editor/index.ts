@@ -1,2 +1,5 @@
 export * from './changes';
 export * from './inputs';
+export * from './publishing';
+export * from './records';
+export * from './rows';

@@ -1,3 +1,6 @@
+import type { ChangePage, ChangeQuery } from '@fernhour/domain/editor';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Queryable } from '../db/connect';
 import { changes } from './tables';
 
@@ -21,4 +24,32 @@ export async function recordChanges(
     const rows = made.slice(start, start + ROWS_PER_INSERT);
     await db.insert(changes).values(rows.map((change) => ({ ...change, ...author })));
   }
+}
+
+const PAGE_SIZE = 50;
+
+export async function listChanges(
+  db: Queryable,
+  { subjectId, cursor }: ChangeQuery,
+): Promise<ChangePage> {
+  const rows = await db
+    .select({ change: changes, email: users.email })
+    .from(changes)
+    .leftJoin(users, eq(users.id, changes.userId))
+    .where(
+      and(
+        subjectId ? eq(changes.subjectId, subjectId) : undefined,
+        cursor ? lt(changes.id, cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(changes.id))
+    .limit(PAGE_SIZE + 1);
+  const items = rows
+    .slice(0, PAGE_SIZE)
+    .map(({ change: { userId, at, ...change }, email }) => ({
+      ...change,
+      at: at.toISOString(),
+      email,
+    }));
+  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
 }
