@@ -13,16 +13,16 @@ import type { SubscriptionKey } from './verifier';
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      refreshSubscription: SubscriptionKey;
-      acknowledgePurchase: SubscriptionKey;
-      queueRechecks: unknown;
+      refresh_subscription: SubscriptionKey;
+      acknowledge_purchase: SubscriptionKey;
+      queue_rechecks: unknown;
     }
   }
 }
 
 /** Any number of requests for one subscription wait as a single job. */
 export const queueRefresh = (db: Queryable, key: SubscriptionKey): Promise<void> =>
-  enqueue(db, 'refreshSubscription', key, { key: `subscription:${key.source}:${key.storeId}` });
+  enqueue(db, 'refresh_subscription', key, { key: `subscription:${key.source}:${key.storeId}` });
 
 /** A refresh sets the next recheck. Until one succeeds, it falls due every five minutes. */
 async function queueRechecks({ db, verifiers }: Context): Promise<void> {
@@ -41,12 +41,12 @@ async function queueRechecks({ db, verifiers }: Context): Promise<void> {
 
 export const billingJobs: Jobs = (context) => ({
   tasks: {
-    async refreshSubscription(key) {
+    async refresh_subscription(key) {
       await refreshSubscription(context, key);
     },
-    acknowledgePurchase: ({ source, storeId }) =>
+    acknowledge_purchase: ({ source, storeId }) =>
       askStore(context, source, async (store) => store.acknowledge?.(storeId)),
-    queueRechecks: () => queueRechecks(context),
+    queue_rechecks: () => queueRechecks(context),
   },
-  cron: [{ task: 'queueRechecks', match: '* * * * *' }],
+  cron: [{ task: 'queue_rechecks', match: '* * * * *' }],
 });

@@ -42,7 +42,7 @@ export async function refreshSubscription(
 
     const holder = await recordReading(tx, key, reading, claimant);
     if (holder && !stored?.userId && verifiers[key.source]?.acknowledge) {
-      await enqueue(tx, 'acknowledgePurchase', key);
+      await enqueue(tx, 'acknowledge_purchase', key);
     }
     return { holder };
   });
