@@ -1,1 +1,5 @@
-export {};
+export * from './affirmation';
+export * from './recommend';
+export * from './routine';
+export { NEEDS, usesEquipment, type Need } from './routineShapes';
+export { dayPartAt, type DayPart } from './variety';
