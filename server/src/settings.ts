@@ -46,9 +46,15 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export class SettingsError extends Error {}
 
+export type Environment = Record<string, string | undefined>;
+
+/** A variable that is set to nothing counts as not set. */
+export const withoutBlanks = (env: Environment): Environment =>
+  Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+
 /** Throws a SettingsError that names every setting that is missing or wrong. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+export function readSettings(env: Environment): Settings {
+  const given = withoutBlanks(env);
   const result = settingsSchema.safeParse(given);
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => {

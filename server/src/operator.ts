@@ -1,0 +1,23 @@
+import { grantEditor, listEditors, revokeEditor, type Command } from './accounts/commands';
+import { fail } from './lifetime';
+import { releaseContext } from './release';
+
+const COMMANDS: { name: string; takes: string; run: Command }[] = [
+  { name: 'grant-editor', takes: '<e-mail address>', run: grantEditor },
+  { name: 'revoke-editor', takes: '<e-mail address>', run: revokeEditor },
+  { name: 'list-editors', takes: '', run: listEditors },
+];
+
+async function operate([name, ...args]: string[]): ReturnType<Command> {
+  const command = COMMANDS.find((candidate) => candidate.name === name);
+  if (!command) {
+    const lines = COMMANDS.map((each) => `  npm run operator -- ${each.name} ${each.takes}`);
+    return { text: ['Usage:', ...lines].join('\n'), ok: name === '--help' };
+  }
+  const context = await releaseContext();
+  return command.run(context, args).finally(() => context.db.$client.end());
+}
+
+const { text, ok } = await operate(process.argv.slice(2)).catch(fail);
+console[ok ? 'log' : 'error'](text);
+process.exitCode = ok ? 0 : 1;
