@@ -94,6 +94,8 @@ export function createReplica({
         if (op) accepted.push(op);
         // A refusal, or a repeat that the server ignored, leaves our picture of it in doubt.
         if (op !== entry.op || failures > 0) stale = true;
+        // The server forgets refusals, so one must not be repeated after later writes have gone.
+        if (!op) break;
       }
     } finally {
       if (done.length > 0) await ledger.settle(done, accepted);
