@@ -1,0 +1,52 @@
+import { playerKindOf, type ContentSummary } from '@fernhour/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { Suspense, useEffect } from 'react';
+import { View } from 'react-native';
+import { Spinner } from '@components/ui/spinner';
+import { goBack } from '@navigation/navigate';
+import { setOnScreen } from '@player/controls';
+import { usePlayer } from '@player/state';
+import { Rest } from './Rest';
+import { Summary } from './Summary';
+import { VIEWS } from './views';
+
+const loading = (
+  <View className="flex-1 items-center justify-center bg-night">
+    <Spinner size="large" color="accent" />
+  </View>
+);
+
+function Playing({ item }: { item: ContentSummary }) {
+  const ending = usePlayer((state) => state.ending);
+  const KindView = VIEWS[playerKindOf(item)];
+  if (ending) return ending === 'rest' ? <Rest /> : <Summary item={item} />;
+  return (
+    <Suspense fallback={loading}>
+      <KindView item={item} />
+    </Suspense>
+  );
+}
+
+export default function PlayerScreen() {
+  const item = usePlayer((state) => state.item);
+  const focused = useIsFocused();
+  const closed = item === null;
+
+  useEffect(() => {
+    if (!focused) return;
+    setOnScreen(true);
+    return () => setOnScreen(false);
+  }, [focused]);
+
+  useEffect(() => {
+    if (focused && closed) goBack();
+  }, [focused, closed]);
+
+  return (
+    <>
+      {focused && <StatusBar style="light" />}
+      {item && <Playing item={item} />}
+    </>
+  );
+}

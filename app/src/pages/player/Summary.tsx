@@ -1,0 +1,101 @@
+import { localDateOf, wholeMinutes, type ContentSummary, type LocalDate } from '@fernhour/domain';
+import { useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Atmosphere } from '@components/player/Atmosphere';
+import { recapOf } from '@components/player/wording';
+import { Button } from '@components/ui/button';
+import { Icon, type IconName } from '@components/ui/icon';
+import { Heading, Text } from '@components/ui/text';
+import type { ColorName } from '@constants/tokens';
+import { haptics } from '@helper/haptics';
+import { useProgress } from '@hooks/useProgress';
+import { useScreenInsets } from '@hooks/useScreenInsets';
+import { goBack } from '@navigation/navigate';
+import { usePlayer, type Played } from '@player/state';
+
+interface FigureProps {
+  icon: IconName;
+  color: ColorName;
+  value: number;
+  unit: string;
+}
+
+function Figure({ icon, color, value, unit }: FigureProps) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${value} ${unit}`}
+      className="flex-1 items-center rounded-xl bg-on-night/10 px-2 py-5">
+      <Icon name={icon} size={22} color={color} />
+      <Text size="4xl" weight="bold" tone="onNight" maxFontSizeMultiplier={1.2}>
+        {value}
+      </Text>
+      <Text size="sm" weight="semibold" tone="onNight" className="text-center">
+        {unit}
+      </Text>
+    </View>
+  );
+}
+
+/** Why the streak did not grow today, if it did not. */
+function streakNote(completed: readonly Played[], today: LocalDate): string | null {
+  if (completed.length === 0) return 'A session joins your streak once you have played 90% of it.';
+  const days = completed.map(({ session }) =>
+    localDateOf(Date.parse(session.startedAt), session.timezone),
+  );
+  return days.includes(today) ? null : 'This session counts for the day on which you began it.';
+}
+
+export function Summary({ item }: { item: ContentSummary }) {
+  const played = usePlayer((state) => state.played);
+  const label = usePlayer((state) => state.label);
+  const { title, seconds, completed } = recapOf({ played });
+  const { streakDays, weekMinutes, today } = useProgress();
+  const { top } = useSafeAreaInsets();
+  const { side, bottom } = useScreenInsets('form');
+  const [amount, unit] = seconds < 60 ? [seconds, 'second'] : [wholeMinutes(seconds), 'minute'];
+
+  useEffect(() => haptics.success(), []);
+
+  return (
+    <View className="flex-1 bg-night">
+      <Atmosphere item={item} dim />
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: 'center',
+          gap: 24,
+          paddingTop: top + 20,
+          paddingHorizontal: side,
+          paddingBottom: bottom,
+        }}>
+        <View className="items-center gap-2">
+          <View className="mb-2 size-14 items-center justify-center rounded-full bg-on-night/15">
+            <Icon name="sparkles" size={26} color="accent" />
+          </View>
+          <Heading level={1} aria-live="polite" tone="onNight" className="text-center">
+            {title}
+          </Heading>
+          <Text tone="onNight" className="max-w-full text-center">
+            {label ?? item.title}
+          </Text>
+        </View>
+        <View className="flex-row gap-3">
+          <Figure
+            icon="time"
+            color="accent"
+            value={amount}
+            unit={amount === 1 ? unit : `${unit}s`}
+          />
+          <Figure icon="flame" color="flame" value={streakDays} unit="day streak" />
+        </View>
+        <Text size="sm" tone="onNightMuted" className="text-center">
+          {streakNote(completed, today) ?? `That makes ${weekMinutes} min this week.`}
+        </Text>
+        <Button label="Done" onPress={goBack} />
+      </ScrollView>
+    </View>
+  );
+}
