@@ -8,6 +8,7 @@ import { startWorker } from '@fernhour/server/jobs/worker';
 import { readSettings, withoutBlanks, type Environment } from '@fernhour/server/settings';
 import { startInbox } from '@fernhour/server/test/inbox';
 import { freePort } from '@fernhour/server/test/ports';
+import { loadSamples } from '../samples/load';
 import { devBillingRoutes, devLegalSettings, devVerifiers } from './billing';
 import { ensureDatabase } from './database';
 import { INBOX_PATH, inboxPage } from './inboxPage';
@@ -43,6 +44,7 @@ export async function startDevServer({ env = {}, lanHost, ...sites }: DevServerO
   const context = createContext(settings, { verifiers: devVerifiers });
   await migrate(context.db);
   await takeTurn(context.db, 'samples', async () => {
+    await loadSamples(context);
     await ensureTestLogins(context);
   });
 
