@@ -2,6 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Logger, runOnce } from 'graphile-worker';
+import { vi } from 'vitest';
 import { appStoreVerifier } from '../../src/billing/appStore';
 import { billingJobs } from '../../src/billing/jobs';
 import { playStoreVerifier } from '../../src/billing/playStore';
@@ -40,6 +41,9 @@ export async function startServerWithStores() {
     );
     const logger = new Logger(() => () => {});
     await runOnce({ pgPool: db.$client, taskList: tasks, logger, noHandleSignals: true });
+    // The worker returns before it has recorded how its last job ended.
+    const locked = 'select from graphile_worker.jobs where locked_at is not null';
+    await vi.waitUntil(async () => (await db.execute(locked)).rowCount === 0, 30_000);
   }
 
   const push = ({ source }, notification) =>
