@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useScreenInsets } from '@hooks/useScreenInsets';
+import { useWide } from '@hooks/useWide';
+
+const GAP = 12;
+const CARD_WIDTH = 216;
+
+interface ShelfProps<Item> {
+  /** A handful: every one is mounted. */
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactNode;
+}
+
+/** A row of cards. It scrolls from edge to edge on a phone; a wide screen shows those that fit. */
+export function Shelf<Item extends { id: string }>({ items, renderItem }: ShelfProps<Item>) {
+  const wide = useWide();
+  const { side, contentWidth } = useScreenInsets();
+  const columns = Math.floor((contentWidth + GAP) / (CARD_WIDTH + GAP));
+  const width = wide ? (contentWidth + GAP) / columns - GAP : CARD_WIDTH;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      // The vertical slack keeps shadows and focus rings from being clipped.
+      style={{ flexGrow: 0, marginHorizontal: -side, marginVertical: -8 }}
+      contentContainerStyle={{ gap: GAP, paddingHorizontal: side, paddingVertical: 8 }}>
+      {(wide ? items.slice(0, columns) : items).map((item) => (
+        <View key={item.id} style={{ width }}>
+          {renderItem(item)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  formatLength,
+  isPlayable,
+  MEAL_LABELS,
+  STYLE_LABELS,
+  TYPE_LABELS,
+  type ContentSummary,
+  type RecipeSummary,
+} from '@fernhour/domain';
+import { useSubscribed } from '@hooks/useSubscribed';
+import { useCatalogue } from '@store/catalogue';
+
+export type Listed = ContentSummary | RecipeSummary;
+
+function describe(item: Listed, trainer: string | undefined) {
+  if ('mealType' in item) {
+    return {
+      length: `${item.prepMin} min`,
+      byline: `${MEAL_LABELS[item.mealType]} · Serves ${item.servings}`,
+    };
+  }
+  const kind =
+    item.type === 'workout' && item.style && item.style !== 'other'
+      ? STYLE_LABELS[item.style]
+      : TYPE_LABELS[item.type];
+  return {
+    length: item.type === 'sound' ? 'Loops' : formatLength(item.durationSec),
+    byline: trainer ? `${trainer} · ${kind}` : kind,
+  };
+}
+
+/** What a card or row says about an item or recipe. */
+export function useListing(item: Listed) {
+  const trainer = useCatalogue(({ trainerById }) =>
+    'trainerId' in item && item.trainerId ? trainerById.get(item.trainerId)?.name : undefined,
+  );
+  const locked = !isPlayable(item, useSubscribed());
+  const { length, byline } = describe(item, trainer);
+  return {
+    length,
+    byline,
+    locked,
+    spoken: `${item.title}, ${byline}, ${length}${locked ? ', locked' : ''}`,
+  };
+}

@@ -1,0 +1,20 @@
+import * as Haptics from 'expo-haptics';
+
+const { Light, Medium, Heavy, Soft, Rigid } = Haptics.ImpactFeedbackStyle;
+
+// A phone without a haptic motor rejects the call, which is nothing to report.
+const quietly = (feedback: () => Promise<void>) => (): void =>
+  void feedback().catch(() => undefined);
+
+export const haptics = {
+  /** Ticks and likes. */
+  light: quietly(() => Haptics.impactAsync(Light)),
+  /** Choices. */
+  medium: quietly(() => Haptics.impactAsync(Medium)),
+  heavy: quietly(() => Haptics.impactAsync(Heavy)),
+  rigid: quietly(() => Haptics.impactAsync(Rigid)),
+  /** Between steps. */
+  soft: quietly(() => Haptics.impactAsync(Soft)),
+  /** On saving and finishing. */
+  success: quietly(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
+};

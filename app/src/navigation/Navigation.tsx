@@ -1,0 +1,83 @@
+import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { DRAWER_WIDTH } from '@constants/layout';
+import { hideSplash } from '@helper/splash';
+import { useTheme } from '@hooks/useTheme';
+import { useWide } from '@hooks/useWide';
+import { BarDock } from './BarDock';
+import { linking } from './linking';
+import { Menu } from './Menu';
+import { menuEntry } from './menuEntries';
+import { navigationRef, useFullScreen, useTrail } from './navigate';
+import { Pages } from './Pages';
+
+const Drawer = createDrawerNavigator();
+
+function DockedPages() {
+  return (
+    <BarDock>
+      <Pages />
+    </BarDock>
+  );
+}
+
+function DrawerContent({ permanent }: { permanent: boolean }) {
+  const shown = useDrawerStatus() === 'open' || permanent;
+  return (
+    // Off screen is not enough for a browser, whose Tab key would still reach the links.
+    <View
+      aria-hidden={!shown}
+      className={`flex-1 ${shown ? '' : 'web:invisible web:transition-[visibility] web:duration-300'}`}>
+      <Menu />
+    </View>
+  );
+}
+
+export function Navigation() {
+  const { scheme, colors } = useTheme();
+  const fullScreen = useFullScreen();
+  const permanent = useWide() && !fullScreen;
+  // Elsewhere a swipe from the edge means Back.
+  const onMenuEntry = useTrail(({ names }) => names.slice(-1).some(menuEntry));
+
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.accentInk,
+        background: colors.page,
+        card: colors.card,
+        text: colors.ink,
+        border: colors.border,
+        notification: colors.danger,
+      },
+    }),
+    [scheme, colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={hideSplash}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · Fernhour` : 'Fernhour'),
+      }}>
+      <Drawer.Navigator
+        drawerContent={() => !fullScreen && <DrawerContent permanent={permanent} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: permanent ? 'permanent' : 'front',
+          drawerStyle: { width: permanent ? DRAWER_WIDTH : 280 },
+          swipeEnabled: onMenuEntry,
+          overlayAccessibilityLabel: 'Close menu',
+        }}>
+        <Drawer.Screen name="Pages" component={DockedPages} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,14 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import { SERVER_URL } from '@constants/settings';
+import { ROUTE_NAMES, ROUTES, type RouteParams } from './routes';
+
+const screens = {
+  ...Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name].path])),
+  // Android's playback notification opens trackplayer://notification.click.
+  Player: { path: ROUTES.Player.path, alias: ['notification.click'] },
+};
+
+export const linking: LinkingOptions<{ Pages: NavigatorScreenParams<RouteParams> }> = {
+  prefixes: ['fernhour://', 'trackplayer://', SERVER_URL].filter(Boolean),
+  config: { screens: { Pages: { path: '', screens } } },
+};
