@@ -43,6 +43,9 @@ export type SourceFile = z.infer<typeof sourceFileSchema>;
 export const uploadRequestSchema = sourceFileSchema.extend({ kind: z.enum(ASSET_KINDS) });
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 
+export const sourceKeyOf = ({ kind, bytes, modifiedMs, fileName }: UploadRequest): string =>
+  [kind, bytes, modifiedMs, fileName].join(':');
+
 export const assetSchema = z.object({
   id: idSchema,
   kind: z.enum(ASSET_KINDS),
@@ -62,6 +65,8 @@ export function formatBytes(bytes: number): string {
   const [size, unit] = bytes >= 1e9 ? [1e9, 'GB'] : bytes >= 1e6 ? [1e6, 'MB'] : [1e3, 'kB'];
   return `${Number((bytes / size).toFixed(1))} ${unit}`;
 }
+
+export const DISK_FULL = 'The server’s media disk is full. Have some space freed, then try again.';
 
 /** Why a file of this size is refused, if it is. */
 export function sizeProblem(kind: AssetKind, bytes: number): string | null {
@@ -86,3 +91,8 @@ export function mediaMisfit(
     ? `${WORKOUT_LENGTH_RULE}, and this video lasts ${formatClock(durationSec)}.`
     : null;
 }
+
+export const isPlayableAs = (
+  type: ContentType,
+  asset: Pick<Asset, 'kind' | 'status' | 'durationSec'>,
+): boolean => asset.status === 'ready' && !mediaMisfit(type, asset);

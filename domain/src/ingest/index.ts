@@ -1,1 +1,14 @@
 export * from './assets';
+export { readLength } from './cells/amounts';
+export { findDateOrder } from './cells/dates';
+export { readIngredient } from './cells/lines';
+export * from './export';
+export { FileMatcher } from './files';
+export * from './formats/affirmations';
+export type { Links, SheetFormat } from './formats/format';
+export * from './formats/items';
+export * from './formats/recipes';
+export * from './plan';
+export * from './report';
+export { HEADER_ROWS, headerScore, readTable, type Grid, type Table } from './table';
+export * from './trainers';

@@ -2,12 +2,12 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { accountJobs } from '../accounts/jobs';
 import { billingJobs } from '../billing/jobs';
 import type { Context } from '../context';
-import { uploadJobs } from '../uploads/jobs';
+import { uploadJobs, uploadUpkeep } from '../uploads/jobs';
 import type { Jobs } from './queue';
 
 // Transcoding has a lane of its own, so that a long video never holds up a store's notification.
 const LANES: { concurrency: number; features: Jobs[] }[] = [
-  { concurrency: 4, features: [accountJobs, billingJobs] },
+  { concurrency: 4, features: [accountJobs, billingJobs, uploadUpkeep] },
   { concurrency: 2, features: [uploadJobs] },
 ];
 

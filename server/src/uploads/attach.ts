@@ -1,5 +1,5 @@
 import type { ContentType } from '@fernhour/domain';
-import { mediaMisfit } from '@fernhour/domain/ingest';
+import { isPlayableAs, mediaMisfit } from '@fernhour/domain/ingest';
 import { and, eq } from 'drizzle-orm';
 import { contentItems } from '../catalogue/tables';
 import type { Database, Queryable } from '../db/connect';
@@ -18,11 +18,8 @@ interface MediaColumns {
 }
 
 /** An asset that is ready and fits the item plays at once. Any other waits behind the old media. */
-export const mediaColumns = (
-  item: Holder,
-  asset: Pick<AssetRow, 'id' | 'kind' | 'status' | 'durationSec'>,
-): MediaColumns =>
-  asset.status === 'ready' && !mediaMisfit(item.type, asset)
+const mediaColumns = (item: Holder, asset: AssetRow): MediaColumns =>
+  isPlayableAs(item.type, asset)
     ? { mediaId: asset.id, pendingMediaId: null, durationSec: asset.durationSec }
     : { mediaId: item.mediaId, pendingMediaId: asset.id };
 

@@ -1,3 +1,51 @@
-import type { Routes } from '../http/routes';
+import { assetSchema, uploadRequestSchema, type Asset } from '@fernhour/domain/ingest';
+import { eq } from 'drizzle-orm';
+import { HttpError } from '../http/errors';
+import { idParams, type Routes } from '../http/routes';
+import { coverUrl } from '../media/layout';
+import { signMedia } from '../media/signing';
+import { offerFile, retryAsset } from './intake';
+import { assets, type AssetRow } from './tables';
+import { tusRoutes } from './tus';
 
-export const uploadRoutes: Routes = async () => {};
+const response = { 200: assetSchema };
+const oneAsset = { params: idParams, response };
+
+export const uploadRoutes: Routes = async (api) => {
+  const { db, settings } = api.context;
+
+  const previewOf = (asset: AssetRow) =>
+    asset.kind === 'cover'
+      ? coverUrl(settings.PUBLIC_URL, asset.id, 'list')
+      : signMedia(settings, asset).url;
+
+  const present = (asset: AssetRow): Asset => ({
+    ...asset,
+    previewUrl: asset.status === 'ready' ? previewOf(asset) : null,
+  });
+
+  async function find(id: string): Promise<AssetRow> {
+    const [asset] = await db.select().from(assets).where(eq(assets.id, id));
+    if (!asset)
+      throw new HttpError(404, 'not_found', 'That upload is gone. Upload the file again.');
+    return asset;
+  }
+
+  api.post(
+    '/editor/assets',
+    { schema: { body: uploadRequestSchema, response } },
+    async ({ body }) => present(await offerFile(api.context, body)),
+  );
+
+  api.get('/editor/assets/:id', { schema: oneAsset }, async ({ params }) =>
+    present(await find(params.id)),
+  );
+
+  api.post('/editor/assets/:id/retry', { schema: oneAsset }, async ({ params }) => {
+    const asset = (await retryAsset(db, params.id)) ?? (await find(params.id));
+    if (asset.status !== 'failed') return present(asset);
+    throw new HttpError(409, 'not_retryable', 'This file cannot be used. Upload another.');
+  });
+
+  await api.register(tusRoutes);
+};

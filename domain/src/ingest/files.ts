@@ -1,0 +1,106 @@
+import type { AssetKind } from '../vocabulary';
+import { sizeProblem, sourceKeyOf, UPLOADS, type Asset } from './assets';
+import { CellError, nameKey, quoted } from './cells/text';
+import type { FolderFile, ImportReport } from './report';
+
+export type KnownAsset = Pick<
+  Asset,
+  'id' | 'kind' | 'status' | 'fileName' | 'durationSec' | 'problem'
+> & {
+  sourceKey: string | null;
+};
+
+const pathKey = (path: string) =>
+  `/${nameKey(path)
+    .replaceAll('\\', '/')
+    .replace(/^\.?\//, '')}`;
+const baseKey = (path: string) => pathKey(path).split('/').at(-1) ?? '';
+
+/** Looks files up by name, or by name without an extension that suits the kind. */
+function indexByName<File extends { fileName: string }>(files: File[]) {
+  const index = new Map<string, File[]>();
+  for (const file of files) {
+    const key = baseKey(file.fileName);
+    if (!index.get(key)?.push(file)) index.set(key, [file]);
+  }
+  return (name: string, kind: AssetKind): File[] => {
+    const key = baseKey(name);
+    return (
+      index.get(key) ?? UPLOADS[kind].extensions.flatMap((end) => index.get(`${key}.${end}`) ?? [])
+    );
+  };
+}
+
+/** Matches the file names in a sheet to the folder that came with it and to earlier uploads. */
+export class FileMatcher {
+  private readonly byId: Map<string, KnownAsset>;
+  private readonly bySource: Map<string | null, KnownAsset>;
+  private readonly inLibrary;
+  private readonly inFolder;
+  private readonly used = new Map<string, ImportReport['files'][number]>();
+
+  constructor(
+    assets: KnownAsset[],
+    folder: FolderFile[],
+    private readonly newId: () => string,
+  ) {
+    const uploaded = assets.filter(({ status }) => status !== 'uploading');
+    this.byId = new Map(assets.map((asset) => [asset.id, asset]));
+    this.bySource = new Map(assets.map((asset) => [asset.sourceKey, asset]));
+    this.inLibrary = indexByName(uploaded);
+    this.inFolder = indexByName(folder);
+  }
+
+  /** The folder's files that have been matched so far. */
+  get matched(): ImportReport['files'] {
+    return [...this.used.values()];
+  }
+
+  asset(id: string | null): KnownAsset | undefined {
+    return id ? this.byId.get(id) : undefined;
+  }
+
+  /** The asset for a file in the folder. One that is yet to be uploaded gets a passing id. */
+  fromFolder(name: string, kind: AssetKind): KnownAsset | undefined {
+    const file = this.pickFile(name, kind);
+    if (!file) return undefined;
+    const problem = sizeProblem(kind, file.bytes);
+    if (problem) throw new CellError(`${file.fileName}: ${problem}`);
+
+    const sourceKey = sourceKeyOf({ ...file, kind });
+    const asset: KnownAsset = this.bySource.get(sourceKey) ?? {
+      id: this.newId(),
+      kind,
+      sourceKey,
+      fileName: file.fileName,
+      status: 'uploading',
+      durationSec: null,
+      problem: null,
+    };
+    this.byId.set(asset.id, asset);
+    this.bySource.set(sourceKey, asset);
+    this.used.set(sourceKey, { path: file.path, kind, uploaded: asset.status !== 'uploading' });
+    return asset;
+  }
+
+  /** An earlier upload of that name: the record's own if it is one, or else the only one. */
+  fromLibrary(name: string, kind: AssetKind, currentId: string | null): KnownAsset {
+    const named = this.inLibrary(name, kind).filter((asset) => asset.kind === kind);
+    const found = named.length === 1 ? named[0] : named.find(({ id }) => id === currentId);
+    if (found) return found;
+    const count = named.length ? 'Several earlier uploads are' : 'No file is';
+    throw new CellError(`${count} called ${quoted(name)}. Add the folder that holds it`);
+  }
+
+  private pickFile(name: string, kind: AssetKind): FolderFile | undefined {
+    const named = this.inFolder(name, kind);
+    if (named.length < 2) return named[0];
+    const wanted = pathKey(name);
+    const [file, rival] = named.filter(
+      ({ path }) => pathKey(path).endsWith(wanted) || wanted.endsWith(pathKey(path)),
+    );
+    if (file && !rival) return file;
+    const paths = named.slice(0, 3).map(({ path }) => path);
+    throw new CellError(`${quoted(name)} could be ${paths.join(' or ')}. Write the one you mean`);
+  }
+}

@@ -1,0 +1,41 @@
+import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { affirmations, contentItems, recipes } from '../catalogue/tables';
+import type { Queryable } from '../db/connect';
+
+type Edited = typeof contentItems | typeof recipes | typeof affirmations;
+
+// PostgreSQL takes at most 65,535 parameters in a statement.
+const BATCH_ROWS = 500;
+
+export async function inBatches<Row>(
+  rows: Row[],
+  store: (batch: Row[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    await store(rows.slice(start, start + BATCH_ROWS));
+  }
+}
+
+/** Adds the rows, or writes their fields over the stored rows of the same ids as a new version. */
+export async function upsertAll<Table extends Edited>(
+  tx: Queryable,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  const target: Edited = table;
+  const given = Object.keys(rows[0] ?? {})
+    .filter((key) => key !== 'id')
+    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]);
+  await tx
+    .insert(target)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: target.id,
+      set: {
+        ...Object.fromEntries(given),
+        version: sql`${target.version} + 1`,
+        updatedAt: sql`now()`,
+      },
+    });
+}
