@@ -1,22 +1,14 @@
 import { countOf, LIMITS } from '@fernhour/domain';
 import { AUDIO_FILE } from '../../media/layout';
 import { BadFile } from '../problems';
-import { ffmpeg, inputArgs, type Conversion } from './ffmpeg';
+import { AAC, ffmpeg, inputArgs, NO_METADATA, TO_STEREO, type Conversion } from './ffmpeg';
+import { loopOf } from './loop';
 import { probe, refuseIfCutShort, refuseIfLonger } from './probe';
-
-const RATE = 48_000;
-export const TO_STEREO = `aresample=${RATE}:async=1:first_pts=0,aformat=channel_layouts=stereo`;
-export const AAC = ['-c:a', 'aac', '-b:a', '128k'];
-export const NO_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 
 const TARGET_LUFS = -16;
 const MAX_GAIN_DB = 36;
 // Peaks leave room for the encoder's overshoot and, in a loop, for the sum of its two ends.
 const PEAK = { audio: 0.79, loop: 0.63 };
-
-// The shortest whole number of seconds that fills whole AAC frames, so that no silence pads the end.
-const LOOP_STEP_SEC = 8;
-const MAX_FADE_SEC = 4;
 
 /** The share of the work that the first pass takes. */
 const MEASURING = 0.2;
@@ -41,22 +33,6 @@ async function measure(conversion: Conversion): Promise<{ seconds: number; lufs:
   return { seconds, lufs: Number(summary?.[1]) };
 }
 
-/** Fades what follows the loop's end over its start, so that the last sample leads into the first. */
-function loopOf(sourceSec: number, levelled: string) {
-  const whole = Math.floor(sourceSec / LOOP_STEP_SEC) * LOOP_STEP_SEC;
-  const turn = [whole, whole - LOOP_STEP_SEC, 4, 2].find((n) => n > 0 && n <= sourceSec - 1) ?? 1;
-  const fade = Math.floor(Math.min(MAX_FADE_SEC, sourceSec - turn, turn) * RATE);
-  const end = turn * RATE;
-  const seconds = Math.max(turn, LOOP_STEP_SEC);
-  const repeat = seconds > turn ? `,aloop=loop=${seconds / turn - 1}:size=${end}` : '';
-  const graph = [
-    `[0:a:0]${levelled},atrim=end_sample=${end},afade=in:ns=${fade}:curve=qsin[body]`,
-    `[1:a:0]${levelled},atrim=start_sample=${end}:end_sample=${end + fade},asetpts=N/SR/TB,afade=out:ns=${fade}:curve=qsin,apad[tail]`,
-    `[body][tail]amix=duration=first:normalize=0${repeat}`,
-  ];
-  return { seconds, graph: graph.join(';') };
-}
-
 /** Makes AAC at the library's loudness, and gives its length. */
 export async function convertAudio(conversion: Conversion): Promise<number> {
   const looped = conversion.kind === 'loop';
@@ -69,16 +45,16 @@ export async function convertAudio(conversion: Conversion): Promise<number> {
   // One gain for the whole file keeps a meditation's silences silent.
   const gain = Math.min(TARGET_LUFS - source.lufs, MAX_GAIN_DB).toFixed(2);
   const levelled = `${TO_STEREO},volume=${gain}dB,alimiter=limit=${looped ? PEAK.loop : PEAK.audio}:level=0`;
-  const { seconds, graph } = looped
+  const { seconds, graph, trim } = looped
     ? loopOf(source.seconds, levelled)
-    : { seconds: source.seconds, graph: `[0:a:0]${levelled}` };
+    : { seconds: source.seconds, graph: `[0:a:0]${levelled}`, trim: [] };
   const input = inputArgs(conversion.source);
   await ffmpeg(
     [
       // A loop reads the file twice. Splitting one input would hold all of it in memory.
       ...(looped ? [...input, ...input] : input),
       ...['-filter_complex', `${graph}[out]`, '-map', '[out]', ...NO_METADATA],
-      ...[...AAC, '-movflags', '+faststart', AUDIO_FILE],
+      ...[...AAC, ...trim, '-movflags', '+faststart', AUDIO_FILE],
     ],
     conversion,
     (done) => conversion.onProgress(MEASURING + ((1 - MEASURING) * done) / seconds),

@@ -20,6 +20,11 @@ const LOG_TAIL = 8000;
 const DAMAGE =
   /Invalid data|Error while decoding|error rate|codec parameters|[Dd]ecoder.* not found|no decoder/;
 
+export const RATE = 48_000;
+export const TO_STEREO = `aresample=${RATE}:async=1:first_pts=0,aformat=channel_layouts=stereo`;
+export const AAC = ['-c:a', 'aac', '-b:a', '128k'];
+export const NO_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
+
 export const inputArgs = (source: string): string[] => [
   ...['-protocol_whitelist', 'file', '-format_whitelist', FORMATS],
   ...['-i', `file:${source}`],
