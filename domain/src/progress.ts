@@ -71,13 +71,16 @@ export interface WeekDay {
   date: LocalDate;
   minutes: number;
   seconds: Record<Category, number>;
-  /** The day holds a completed session, so it counts towards a streak. */
-  completed: boolean;
+  /** 1 if the day holds a completed session, or else the share played of the one that got furthest. */
+  completion: number;
 }
+
+const completionOf = ({ completed, secondsPlayed, durationSec }: Session) =>
+  completed ? 1 : secondsPlayed / durationSec;
 
 /** Today's week, Monday first. */
 export const weekDays = (sessions: readonly Session[], today: LocalDate): WeekDay[] =>
   weekOf(today).map((date) => {
     const played = sessions.filter(({ localDate }) => localDate === date);
-    return { date, ...addUp(played), completed: played.some(({ completed }) => completed) };
+    return { date, ...addUp(played), completion: Math.max(0, ...played.map(completionOf)) };
   });

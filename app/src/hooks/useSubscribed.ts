@@ -1,14 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { sharedTimer } from '@helper/sharedTimer';
-import { subscribedNow, useAccount } from '@store/account';
+import { subscribedNow, useAccount, waitForExpiry } from '@store/account';
 
 /** A long timer would overflow, and runs late after a laptop has slept. */
 const LONGEST_WAIT_MS = 60_000;
 
-const expiry = sharedTimer(() => {
-  const left = Date.parse(useAccount.getState().user?.entitlement.expiresAt ?? '') - Date.now();
-  return left > 0 ? Math.min(left, LONGEST_WAIT_MS) : LONGEST_WAIT_MS;
-});
+const expiry = sharedTimer(() => waitForExpiry(LONGEST_WAIT_MS));
 useAccount.subscribe(expiry.fire);
 
 /** Whether paid items are unlocked. It turns false at the moment the period ends. */

@@ -124,3 +124,9 @@ export const setEntitlement = (entitlement: Entitlement): void =>
 
 export const subscribedNow = (): boolean =>
   isSubscribed(useAccount.getState().user?.entitlement ?? null, Date.now());
+
+/** Milliseconds until the paid period ends, or `longest` if that is sooner or no period is running. */
+export function waitForExpiry(longest: number): number {
+  const left = Date.parse(useAccount.getState().user?.entitlement.expiresAt ?? '') - Date.now();
+  return left > 0 ? Math.min(left, longest) : longest;
+}

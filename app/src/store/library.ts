@@ -65,4 +65,7 @@ export async function closeLibrary(): Promise<void> {
 }
 
 /** Sends what is waiting and fetches the server's state. Never rejects. */
-export const refreshLibrary = async (): Promise<void> => replica?.refresh();
+export async function refreshLibrary(): Promise<void> {
+  if (useLibrary.getState().status === 'failed') useLibrary.setState({ status: 'loading' });
+  await replica?.refresh();
+}

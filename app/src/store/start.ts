@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { onForeground } from '@helper/foreground';
 import { onOtherTabWrite } from '@helper/otherTabs';
 import { ACCOUNT_KEY, revokeRetiredTokens } from '@sync/credentials';
-import { refreshAccount, restoreAccount } from './account';
+import { refreshAccount, restoreAccount, useAccount, waitForExpiry } from './account';
 import { refreshCatalogue } from './catalogue';
 import { currentReplica, refreshLibrary } from './library';
 import { useNetwork, watchNetwork } from './network';
@@ -10,6 +10,7 @@ import { useNetwork, watchNetwork } from './network';
 const REVALIDATE_MS = 3 * 60_000;
 
 let started: Promise<void> | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 function catchUp() {
   void refreshCatalogue();
@@ -17,7 +18,14 @@ function catchUp() {
   void revokeRetiredTokens();
 }
 
+/** Also comes round as the paid period ends, to hear of its renewal at once. */
+function revalidateLater() {
+  clearTimeout(timer);
+  timer = setTimeout(revalidate, waitForExpiry(REVALIDATE_MS));
+}
+
 function revalidate() {
+  revalidateLater();
   if (AppState.currentState !== 'active') return;
   void refreshCatalogue();
   // Not the time zone: two open devices in different zones would take turns to change it.
@@ -28,7 +36,7 @@ function start() {
   watchNetwork();
   onForeground(catchUp);
   useNetwork.subscribe((now, before) => now.online && !before.online && catchUp());
-  setInterval(revalidate, REVALIDATE_MS);
+  useAccount.subscribe(revalidateLater);
   onOtherTabWrite(async (changed) => {
     if (changed(ACCOUNT_KEY)) await restoreAccount();
     await currentReplica()?.load();

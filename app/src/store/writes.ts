@@ -20,6 +20,12 @@ const library = useLibrary.getState;
 const now = () => new Date().toISOString();
 const holds = (rows: readonly { id: string }[], id: string) => rows.some((row) => row.id === id);
 
+/** A toast's Undo button. It does nothing once the account that saw the toast has left. */
+export function undoing(undo: () => void) {
+  const owner = currentReplica();
+  return { label: 'Undo', onPress: () => currentReplica() === owner && undo() };
+}
+
 export const updateProfile = (patch: ProfilePatch): void => write({ kind: 'profile.save', patch });
 
 export const saveSession = (checkpoint: SessionCheckpoint, item: ContentSummary): void =>

@@ -165,6 +165,8 @@ export function createReplica({
       publish();
     },
 
+    getSessions: api.getSessions,
+
     close(): Promise<void> {
       open = false;
       clearTimeout(retry);
