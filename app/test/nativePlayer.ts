@@ -18,10 +18,6 @@ export const phone = {
   emit,
   enter,
 
-  get url() {
-    return phone.tracks[phone.index]?.url;
-  },
-
   setPlayWhenReady(playWhenReady) {
     if (playWhenReady === phone.playWhenReady) return;
     phone.playWhenReady = playWhenReady;
@@ -47,6 +43,8 @@ export const phone = {
     emit('playback-progress-updated', { position: phone.position, duration });
   },
 };
+
+Object.defineProperty(phone, 'url', { get: () => phone.tracks[phone.index]?.url });
 
 const METHODS = {
   setupPlayer: () => undefined,
@@ -82,3 +80,5 @@ NativeModules.TrackPlayerModule = {
     ]),
   ),
 };
+
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), createAudioPlayer: jest.fn() }));

@@ -11,6 +11,8 @@ import {
 } from '@fernhour/domain';
 import { AppState } from 'react-native';
 import { toast } from '@helper/toast';
+import { refreshCatalogue } from '@store/catalogue';
+import { refreshLibrary } from '@store/library';
 import { Playback } from './playback';
 import { CLOSED, usePlayer, type Refusal } from './state';
 import { signAhead, takeSignedAhead } from './upNext';
@@ -70,6 +72,8 @@ function open(index: number, earlier?: SessionCheckpoint): void {
 }
 
 function skipRefused(item: ContentSummary, refusal: Refusal): void {
+  // The app believed that it could play this, so what it knows is out of date.
+  void (refusal === 'locked' ? refreshLibrary() : refreshCatalogue());
   const { queue, index } = getState();
   // A lapsed subscription locks every other paid item too.
   const lapsed = refusal === 'locked' && !item.free;

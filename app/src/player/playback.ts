@@ -12,7 +12,7 @@ import { fetchSource, refusalOf, type Fetched } from './source';
 import { usePlayer, type PlayerState, type Problem, type Refusal } from './state';
 
 /** Some players wait for ever on a dead stream and never report it. */
-const STALL_MS = 20_000;
+const STALL_MS = { online: 20_000, offline: 2000 };
 /** After this much good playback, the next fault gets a silent retry of its own. */
 const RECOVERED_SEC = 10;
 const RENEW_AGAIN_MS = 60_000;
@@ -167,7 +167,8 @@ export class Playback {
 
   private watchStall(stalled: boolean): void {
     if (stalled) {
-      this.stall ??= setTimeout(() => this.fail(), STALL_MS);
+      const patienceMs = STALL_MS[useNetwork.getState().online ? 'online' : 'offline'];
+      this.stall ??= setTimeout(() => this.fail(), patienceMs);
     } else {
       clearTimeout(this.stall);
       this.stall = undefined;

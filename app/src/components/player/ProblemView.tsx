@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSubscribed } from '@hooks/useSubscribed';
 import { openPaywall } from '@navigation/gates';
 import { nextItem, resume } from '@player/controls';
 import { usePlayer, type Problem } from '@player/state';
@@ -11,6 +12,7 @@ import { PROBLEMS } from './wording';
 export function ProblemView({ problem }: { problem: Problem }) {
   const item = usePlayer((state) => state.item);
   const hasNext = usePlayer(({ queue, index }) => index < queue.length - 1);
+  const needsPlan = !useSubscribed() && problem === 'locked';
   const { icon, title, message } = PROBLEMS[problem];
   return (
     <View className="w-full max-w-md gap-4 self-center rounded-xl bg-on-night/10 p-5">
@@ -25,12 +27,8 @@ export function ProblemView({ problem }: { problem: Problem }) {
           </Text>
         </View>
       </View>
-      {(problem === 'failed' || problem === 'offline') && (
-        <Button label="Retry" icon="refresh" onPress={resume} />
-      )}
-      {problem === 'locked' && (
-        <Button label="See plans" onPress={() => openPaywall(item ?? undefined)} />
-      )}
+      {!needsPlan && problem !== 'gone' && <Button label="Retry" icon="refresh" onPress={resume} />}
+      {needsPlan && <Button label="See plans" onPress={() => openPaywall(item ?? undefined)} />}
       {hasNext && problem === 'failed' && (
         <Button
           size="sm"

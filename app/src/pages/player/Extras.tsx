@@ -1,30 +1,13 @@
 import type { ContentSummary } from '@fernhour/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { FavoriteButton } from '@components/library/FavoriteButton';
 import { QueueList } from '@components/player/QueueList';
 import { SleepTimerButton, SleepTimerChoices } from '@components/player/SleepTimer';
-import { Button, IconButton } from '@components/ui/button';
-import { haptics } from '@helper/haptics';
+import { Button } from '@components/ui/button';
 import { usePlayer } from '@player/state';
-import { useLibrary } from '@store/library';
-import { setFavorite } from '@store/writes';
 
 type Panel = 'timer' | 'queue';
-
-function Heart({ id }: { id: string }) {
-  const saved = useLibrary(({ favorites }) => favorites.some(({ itemId }) => itemId === id));
-  return (
-    <IconButton
-      variant="nightPlain"
-      icon={saved ? 'heart' : 'heart-outline'}
-      label={saved ? 'Remove from favourites' : 'Add to favourites'}
-      onPress={() => {
-        haptics.light();
-        setFavorite('content', id, !saved);
-      }}
-    />
-  );
-}
 
 /** The timer and the queue open in place, on the dark ground: a sheet would light up a bedroom. */
 export function Extras({ item }: { item: ContentSummary }) {
@@ -37,7 +20,7 @@ export function Extras({ item }: { item: ContentSummary }) {
     <View className="w-full max-w-md gap-3 self-center pt-1">
       <View className="flex-row flex-wrap items-center justify-center gap-2">
         <SleepTimerButton open={panel === 'timer'} onPress={() => toggle('timer')} />
-        <Heart id={item.id} />
+        <FavoriteButton itemKind="content" itemId={item.id} variant="nightPlain" size={44} />
         {hasNext && (
           <Button
             size="sm"

@@ -1,8 +1,8 @@
 import { playerKindOf, type ContentSummary } from '@fernhour/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { Suspense, useEffect } from 'react';
 import { View } from 'react-native';
+import { LightStatusBar } from '@components/LightStatusBar';
 import { Spinner } from '@components/ui/spinner';
 import { goBack } from '@navigation/navigate';
 import { setOnScreen } from '@player/controls';
@@ -45,7 +45,7 @@ export default function PlayerScreen() {
 
   return (
     <>
-      {focused && <StatusBar style="light" />}
+      <LightStatusBar />
       {item && <Playing item={item} />}
     </>
   );

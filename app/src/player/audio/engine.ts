@@ -103,11 +103,13 @@ export function createAudioEngine(events: EngineEvents): Engine {
       command(async () => {
         await setUpTrackPlayer();
         await offerControls(source.loop);
-        await TrackPlayer.setRepeatMode(source.loop ? RepeatMode.Track : RepeatMode.Off);
+        // ExoPlayer loses its place in the queue if a track is replaced while it repeats.
+        await TrackPlayer.setRepeatMode(RepeatMode.Off);
         await TrackPlayer.load(track);
         loaded = load === loads;
         if (source.positionSec > 0) await TrackPlayer.seekTo(source.positionSec);
         await TrackPlayer.removeUpcomingTracks();
+        if (source.loop) await TrackPlayer.setRepeatMode(RepeatMode.Track);
       });
       order(source.playing);
     },

@@ -1,4 +1,6 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import TrackPlayer, { Event, RepeatMode, type Track } from 'react-native-track-player';
 import { newId } from '@helper/ids';
 
@@ -22,6 +24,7 @@ function deleteCopies(): void {
 export class PhoneLoop {
   soundsElsewhere = false;
   private copy: 'none' | 'coming' | 'failed' | 'made' = 'none';
+  private gapless: AudioPlayer | null = null;
   private playing = false;
   private volume = 1;
   private positionSec = 0;
@@ -59,15 +62,21 @@ export class PhoneLoop {
 
   setPlaying(playing: boolean): void {
     this.playing = playing;
+    if (playing) this.gapless?.play();
+    else this.gapless?.pause();
   }
 
   setVolume(volume: number): void {
     this.volume = volume;
+    if (this.gapless) this.gapless.volume = volume;
   }
 
   release(): void {
     this.released = true;
     this.turned.remove();
+    this.gapless?.pause();
+    this.gapless?.release();
+    this.gapless = null;
     deleteCopies();
   }
 
@@ -91,5 +100,26 @@ export class PhoneLoop {
     if (this.released) return;
     this.copy = 'made';
     this.playNext(uri);
+    if (Platform.OS === 'ios') await this.playGapless(uri);
+  }
+
+  private async playGapless(uri: string): Promise<void> {
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+    if (this.released) return;
+    const player = (this.gapless = createAudioPlayer(uri, { keepAudioSessionActive: true }));
+    const started = player.addListener('playbackStatusUpdate', ({ playing }) => {
+      if (!playing) return;
+      started.remove();
+      this.soundsElsewhere = true;
+      this.onSoundsElsewhere();
+    });
+    player.loop = true;
+    player.volume = this.volume;
+    await player.seekTo(this.positionSec);
+    this.setPlaying(this.playing);
   }
 }
