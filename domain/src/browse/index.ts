@@ -1,1 +1,4 @@
-export {};
+export * from './facets';
+export * from './filter';
+export * from './suggestions';
+export * from './words';

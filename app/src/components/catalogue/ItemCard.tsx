@@ -9,7 +9,7 @@ import { useListing, type Listed } from './useListing';
 
 /** A picture above a title, for shelves and grids. It takes its parent's width. */
 export const ItemCard = memo(function ItemCard({ item }: { item: Listed }) {
-  const { length, byline, locked, spoken } = useListing(item);
+  const { card, locked, spoken } = useListing(item);
   return (
     <Pressable
       aria-label={spoken}
@@ -17,7 +17,7 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Listed }) {
       onPress={() => openListed(item)}>
       <Cover url={item.thumbUrl} className="rounded-t-xl" style={{ aspectRatio: 1.5 }}>
         <View className="absolute bottom-2 left-2">
-          <Badge label={length} />
+          <Badge label={card.badge} />
         </View>
         {locked && (
           <View className="absolute top-2 right-2">
@@ -30,7 +30,7 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Listed }) {
           {item.title}
         </Text>
         <Text size="sm" tone="muted" numberOfLines={1}>
-          {byline}
+          {card.caption}
         </Text>
       </View>
     </Pressable>

@@ -14,18 +14,23 @@ export type Listed = ContentSummary | RecipeSummary;
 
 function describe(item: Listed, trainer: string | undefined) {
   if ('mealType' in item) {
-    return {
-      length: `${item.prepMin} min`,
-      byline: `${MEAL_LABELS[item.mealType]} · Serves ${item.servings}`,
-    };
+    const length = formatLength(item.prepMin * 60);
+    const byline = `${MEAL_LABELS[item.mealType]} · Serves ${item.servings}`;
+    return { length, byline, card: { badge: length, caption: byline } };
   }
   const kind =
     item.type === 'workout' && item.style && item.style !== 'other'
       ? STYLE_LABELS[item.style]
       : TYPE_LABELS[item.type];
+  const length = item.type === 'sound' ? 'Loops' : formatLength(item.durationSec);
   return {
-    length: item.type === 'sound' ? 'Loops' : formatLength(item.durationSec),
+    length,
     byline: trainer ? `${trainer} · ${kind}` : kind,
+    // A card is too narrow for the whole byline.
+    card: {
+      badge: item.mediaKind === 'video' ? `${length} · ${kind}` : length,
+      caption: trainer ?? kind,
+    },
   };
 }
 
@@ -35,10 +40,11 @@ export function useListing(item: Listed) {
     'trainerId' in item && item.trainerId ? trainerById.get(item.trainerId)?.name : undefined,
   );
   const locked = !isPlayable(item, useSubscribed());
-  const { length, byline } = describe(item, trainer);
+  const { length, byline, card } = describe(item, trainer);
   return {
     length,
     byline,
+    card,
     locked,
     spoken: `${item.title}, ${byline}, ${length}${locked ? ', locked' : ''}`,
   };

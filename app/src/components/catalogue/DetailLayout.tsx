@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenInsets } from '@hooks/useScreenInsets';
+import { goBack } from '@navigation/navigate';
+import { Cover } from '../Cover';
+import { IconButton } from '../ui/button';
+import { Heading, Text } from '../ui/text';
+import type { Listed } from './useListing';
+
+const TWO_COLUMNS_FROM = 700;
+
+interface DetailLayoutProps {
+  item: Listed;
+  /** The small line above the title. */
+  kind: string;
+  /** Facts and actions, which follow the title. */
+  summary: ReactNode;
+  children?: ReactNode;
+}
+
+export const useTwoColumns = (): boolean => useScreenInsets().contentWidth >= TWO_COLUMNS_FROM;
+
+/** An item's or recipe's page: its cover under a rounded panel on a phone, and beside it where there is room. */
+export function DetailLayout({ item, kind, summary, children }: DetailLayoutProps) {
+  const navigation = useNavigation();
+  const twoColumns = useTwoColumns();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const { side, bottom } = useScreenInsets();
+
+  useEffect(() => navigation.setOptions({ title: item.title }), [navigation, item.title]);
+
+  const back = <IconButton icon="chevron-back" label="Back" variant="secondary" onPress={goBack} />;
+  const intro = (
+    <View className="gap-4">
+      <View className="gap-1">
+        <Text size="sm" weight="semibold" tone="accentInk">
+          {kind}
+        </Text>
+        <Heading level={1} size={twoColumns ? '3xl' : '2xl'}>
+          {item.title}
+        </Heading>
+      </View>
+      {summary}
+    </View>
+  );
+
+  return (
+    <View className="flex-1" style={{ marginTop: top }}>
+      {!twoColumns && (
+        <View className="absolute top-3 z-10" style={{ left: side - 8 }}>
+          {back}
+        </View>
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: 24, paddingHorizontal: side, paddingBottom: bottom }}>
+        {twoColumns ? (
+          <View className="gap-4 pt-7 pb-2">
+            {back}
+            <View className="flex-row items-center gap-8">
+              <Cover
+                url={item.coverUrl}
+                className="flex-1 rounded-2xl"
+                style={{ aspectRatio: 1.4 }}
+              />
+              <View className="flex-1">{intro}</View>
+            </View>
+          </View>
+        ) : (
+          <View>
+            <Cover
+              url={item.coverUrl}
+              style={{ height: Math.round(height * 0.37), marginHorizontal: -side }}
+            />
+            <View className="-mt-6 h-7 rounded-t-2xl bg-page" style={{ marginHorizontal: -side }} />
+            {intro}
+          </View>
+        )}
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,135 @@
+import { CATEGORY_LABELS, MEAL_LABELS, STYLE_LABELS, TYPE_LABELS } from '../labels';
+import type { ContentSummary, RecipeSummary } from '../schemas/catalogue';
+import {
+  CATEGORIES,
+  CATEGORY_OF,
+  MEAL_TYPES,
+  WORKOUT_STYLES,
+  type Category,
+  type ContentType,
+} from '../vocabulary';
+import type { Facet, FilterChip } from './filter';
+
+type Item = Pick<ContentSummary, 'type' | 'durationSec' | 'style' | 'equipment' | 'tags' | 'free'>;
+type Dish = Pick<RecipeSummary, 'mealType' | 'prepMin' | 'free'>;
+
+/** These tags steer routines and recommendations; they are not areas of life. */
+const NOT_TOPICS = new Set(['morning', 'evening', 'energy', 'calm', 'fitness', 'nutrition']);
+
+const FREE: Facet<{ free: boolean }> = {
+  key: 'free',
+  chips: [{ value: 'yes', label: 'Free', matches: (item) => item.free }],
+};
+
+const EQUIPMENT: Facet<Item> = {
+  key: 'equipment',
+  chips: [
+    { value: 'no', label: 'No equipment', matches: (item) => item.equipment.length === 0 },
+    { value: 'yes', label: 'With equipment', matches: (item) => item.equipment.length > 0 },
+  ],
+};
+
+const upTo = <Timed>(limits: number[], minutesOf: (item: Timed) => number): Facet<Timed> => ({
+  key: 'minutes',
+  chips: limits.map((limit) => ({
+    value: String(limit),
+    label: `Up to ${limit} min`,
+    matches: (item) => minutesOf(item) <= limit,
+  })),
+});
+
+const lengths = (...limits: number[]) => upTo<Item>(limits, (item) => item.durationSec / 60);
+
+const typeChip = (type: ContentType, label = TYPE_LABELS[type]): FilterChip<Item> => ({
+  value: type,
+  label,
+  matches: (item) => item.type === type,
+});
+
+const STYLE_CHIPS = WORKOUT_STYLES.map((style): FilterChip<Item> => ({
+  value: style,
+  label: STYLE_LABELS[style],
+  matches: (item) => item.style === style,
+}));
+
+export const capitalise = (text: string): string =>
+  text.replace(/^./u, (first) => first.toUpperCase());
+
+/** A chip for each of the items' own tags, the most used first. */
+function topics(items: readonly Item[]): Facet<Item> {
+  const uses = new Map<string, number>();
+  for (const tag of items.flatMap((item) => item.tags)) {
+    if (!NOT_TOPICS.has(tag)) uses.set(tag, (uses.get(tag) ?? 0) + 1);
+  }
+  return {
+    key: 'topic',
+    chips: [...uses]
+      .sort(([a, usesOfA], [b, usesOfB]) => usesOfB - usesOfA || a.localeCompare(b))
+      .map(([tag]) => ({
+        value: tag,
+        label: capitalise(tag),
+        matches: (item) => item.tags.includes(tag),
+      })),
+  };
+}
+
+const FACETS: Record<Category, (items: readonly Item[]) => Facet<Item>[]> = {
+  meditate: (items) => [topics(items), lengths(5, 10, 15), FREE],
+  breathe: () => [lengths(1, 3, 5), FREE],
+  sleep: () => [
+    {
+      key: 'kind',
+      chips: [typeChip('sleep_meditation', 'Meditations'), typeChip('sound', 'Sounds')],
+    },
+    lengths(5, 10, 15),
+    FREE,
+  ],
+  move: () => [
+    { key: 'kind', chips: [...STYLE_CHIPS, typeChip('warmup'), typeChip('cooldown')] },
+    EQUIPMENT,
+    lengths(15, 20, 30),
+    FREE,
+  ],
+};
+
+export const RECIPE_FACETS: Facet<Dish>[] = [
+  {
+    key: 'meal',
+    chips: MEAL_TYPES.map((meal) => ({
+      value: meal,
+      label: MEAL_LABELS[meal],
+      matches: (recipe) => recipe.mealType === meal,
+    })),
+  },
+  upTo<Dish>([10, 20, 30], (recipe) => recipe.prepMin),
+  FREE,
+];
+
+/** A category's items, and the chips that narrow them. */
+export function categoryList<Listed extends Item>(
+  category: Category,
+  content: readonly Listed[],
+): { items: Listed[]; facets: Facet<Item>[] } {
+  const items = content.filter((item) => CATEGORY_OF[item.type] === category);
+  return { items, facets: FACETS[category](items).filter(({ chips }) => chips.length > 0) };
+}
+
+const unmatched = <Listed>(
+  section: string,
+  { items, facets }: { items: readonly Listed[]; facets: Facet<Listed>[] },
+) =>
+  facets
+    .flatMap(({ chips }) => chips)
+    .filter((chip) => !items.some(chip.matches))
+    .map(({ label }) => ({ section, label }));
+
+/** The chips that lead members to an empty list, given what is published. */
+export const emptyChips = (published: {
+  content: readonly Item[];
+  recipes: readonly Dish[];
+}): { section: string; label: string }[] => [
+  ...CATEGORIES.flatMap((category) =>
+    unmatched(CATEGORY_LABELS[category], categoryList(category, published.content)),
+  ),
+  ...unmatched('Eat', { items: published.recipes, facets: RECIPE_FACETS }),
+];
