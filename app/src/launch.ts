@@ -1,5 +1,6 @@
 import { startCrashReports } from '@helper/crashReports';
 import { loadFonts } from '@helper/fonts';
+import { openReminder } from '@navigation/reminderTaps';
 import { startPlayer } from '@player/start';
 import { provideServices, type Services } from '@services/index';
 import { beforeSignOut } from '@store/account';
@@ -21,6 +22,7 @@ async function start(services: Services): Promise<void> {
   startPlayer();
   startBilling();
   startReminders();
+  services.reminders.onOpen(openReminder);
 }
 
 /**

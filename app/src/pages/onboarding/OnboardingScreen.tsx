@@ -7,7 +7,7 @@ import { Button, IconButton } from '@components/ui/button';
 import { haptics } from '@helper/haptics';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { signOut } from '@store/account';
-import { addDailyReminder } from '@store/reminders';
+import { dailyReminder, keepReminder } from '@store/reminders';
 import { updateProfile } from '@store/writes';
 import { STEPS, type Answers } from './steps';
 
@@ -15,7 +15,7 @@ function finish({ goals, preferredMinutes }: Answers, reminderTime: string | nul
   haptics.success();
   const movesOnly =
     goals.includes('fitness') && !goals.includes('stress') && !goals.includes('sleep');
-  if (reminderTime) addDailyReminder(reminderTime, movesOnly ? 'move' : 'meditate');
+  if (reminderTime) keepReminder(dailyReminder(reminderTime, movesOnly ? 'move' : 'meditate'));
   updateProfile({ goals, preferredMinutes, onboarded: true });
 }
 

@@ -14,8 +14,8 @@ import { go, openSection } from '@navigation/navigate';
 
 const OFFER: [IconName, string][] = [
   ['leaf-outline', 'Meditation and breathwork for busy minds'],
-  ['moon-outline', 'Sleep sessions and sounds that last all night'],
-  ['barbell-outline', 'Workouts of 15 to 30 minutes, no gym needed'],
+  ['moon-outline', 'Sleep sessions and all-night sounds'],
+  ['barbell-outline', 'Short workouts that need no gym'],
   ['restaurant-outline', 'Good, simple recipes for every meal'],
 ];
 

@@ -57,11 +57,16 @@ export function Input({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="assertive" size="sm" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
+  );
+}
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="assertive" size="sm" tone="danger">
+      {message}
+    </Text>
   );
 }
