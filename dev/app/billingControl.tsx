@@ -31,6 +31,9 @@ const STAGE_LABELS: Record<Stage, string> = {
   expired: 'Expired',
 };
 
+// The app's stylesheet holds no class that only dev/ uses.
+const WRAP = { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: -6 } as const;
+
 const close = () => useDevControl.setState({ open: false });
 
 async function moveTo({ id, entitlement }: User, stage: Stage) {
@@ -60,7 +63,7 @@ export function BillingControl() {
   return (
     <>
       {(screen === 'Paywall' || screen === 'Settings') && (
-        <View role="complementary" className="absolute right-3" style={{ top: top + 8 }}>
+        <View role="complementary" style={{ position: 'absolute', top: top + 8, right: 12 }}>
           <IconButton
             icon="flask-outline"
             label="Dev store"
@@ -74,10 +77,7 @@ export function BillingControl() {
         <Heading level={3} size="md">
           The next purchase or restore
         </Heading>
-        <View
-          role="radiogroup"
-          aria-label="Next outcome"
-          className="-mt-2 flex-row flex-wrap gap-x-2">
+        <View role="radiogroup" aria-label="Next outcome" style={WRAP}>
           {OUTCOMES.map(([failure, label]) => (
             <Chip
               key={label}
@@ -91,7 +91,7 @@ export function BillingControl() {
         <Heading level={3} size="md">
           Move this account to
         </Heading>
-        <View className="-mt-1 flex-row flex-wrap gap-2">
+        <View style={WRAP}>
           {STAGES.map((stage) => (
             <Button
               key={stage}

@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@components/billing/LegalLinks';
+import { LightStatusBar } from '@components/LightStatusBar';
 import { Text } from '@components/ui/text';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useWide } from '@hooks/useWide';
@@ -21,11 +21,14 @@ export function PaywallLayout({ children, actions, seller }: PaywallLayoutProps)
   const wide = useWide();
   const { side } = useScreenInsets('form');
   const { bottom } = useSafeAreaInsets();
+  // On a short screen the prices come before the pitch, so that they show without scrolling.
+  const short = useWindowDimensions().height < 740 && !wide;
 
   const body = (
     <>
-      <Benefits />
+      {!short && <Benefits />}
       {children}
+      {short && <Benefits />}
       {wide && <View className="gap-2">{actions}</View>}
       <View>
         <Text size="xs" tone="muted" className="text-center">
@@ -39,7 +42,7 @@ export function PaywallLayout({ children, actions, seller }: PaywallLayoutProps)
 
   return wide ? (
     <View className="flex-1 flex-row">
-      <Showcase />
+      <Showcase fit="wide" />
       <View className="w-[45%] max-w-150">
         <ScrollView contentContainerClassName="grow items-center justify-center p-6">
           <View className="w-full max-w-110 gap-6">{body}</View>
@@ -48,9 +51,9 @@ export function PaywallLayout({ children, actions, seller }: PaywallLayoutProps)
     </View>
   ) : (
     <View className="flex-1">
-      <StatusBar style="light" />
+      <LightStatusBar />
       <ScrollView bounces={false}>
-        <Showcase />
+        <Showcase fit={short ? 'short' : 'tall'} />
         <View className="gap-4 pt-4 pb-2" style={{ paddingHorizontal: side }}>
           {body}
         </View>

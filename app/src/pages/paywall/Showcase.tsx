@@ -5,13 +5,18 @@ import { Cover } from '@components/Cover';
 import { Landscape } from '@components/Landscape';
 import { IconButton } from '@components/ui/button';
 import { Heading, Text } from '@components/ui/text';
-import { useWide } from '@hooks/useWide';
 import { goBack } from '@navigation/navigate';
 import { useAccount } from '@store/account';
 import { useCatalogue } from '@store/catalogue';
 import { useWanted } from '@store/wanted';
 
 const SUNRISE = 6;
+
+const FITS = {
+  wide: { frame: 'flex-1 gap-12 pb-40', title: '3xl', line: 'lg', cover: 124, land: 280 },
+  tall: { frame: 'gap-4 rounded-b-2xl pb-5', title: '2xl', line: 'md', cover: 84, land: 110 },
+  short: { frame: 'rounded-b-2xl pb-14', title: 'xl', line: 'sm', cover: 0, land: 64 },
+} as const;
 
 /** Where each cover lies, in cover widths from the centre. The first is on top. */
 const FAN = [0, -0.82, 0.82, -1.56, 1.56];
@@ -44,8 +49,8 @@ function CoverFan({ urls, size }: { urls: string[]; size: number }) {
 }
 
 /** The promise, over covers from the library with the one that the member wanted on top. */
-export function Showcase() {
-  const wide = useWide();
+export function Showcase({ fit }: { fit: keyof typeof FITS }) {
+  const { frame, title, line, cover, land } = FITS[fit];
   const { top } = useSafeAreaInsets();
   const returning = useAccount(({ user }) => user?.entitlement.status !== 'none');
   const wantedId = useWanted(({ id }) => id ?? '');
@@ -65,21 +70,23 @@ export function Showcase() {
 
   return (
     <View
-      className={`justify-center overflow-hidden px-5 ${wide ? 'flex-1 gap-12 pb-40' : 'gap-4 rounded-b-2xl pb-5'}`}
+      className={`justify-center overflow-hidden px-5 ${frame}`}
       style={{ paddingTop: top + 56 }}>
-      <Landscape hour={SUNRISE} landHeight={wide ? 280 : 110} />
+      <Landscape hour={SUNRISE} landHeight={land} />
       <View className="absolute left-3" style={{ top: top + 8 }}>
         <IconButton icon="close" label="Close" variant="night" onPress={goBack} />
       </View>
       <View className="gap-1">
-        <Heading level={1} size={wide ? '3xl' : '2xl'} tone="onNight" className="text-center">
-          {returning ? 'Pick up where you left off' : 'Unlock all of Fernhour'}
+        <Heading level={1} size={title} tone="onNight" className="text-center">
+          {returning ? 'Welcome back' : 'Unlock all of Fernhour'}
         </Heading>
-        <Text size={wide ? 'lg' : 'md'} tone="onNight" numberOfLines={2} className="text-center">
+        <Text size={line} tone="onNight" numberOfLines={2} className="text-center">
           {wanted ? `Start with “${wanted.title}”` : 'Calmer days, stronger body, deeper sleep'}
         </Text>
       </View>
-      <CoverFan urls={shown.flatMap((listed) => listed?.thumbUrl ?? [])} size={wide ? 124 : 84} />
+      {cover > 0 && (
+        <CoverFan urls={shown.flatMap((listed) => listed?.thumbUrl ?? [])} size={cover} />
+      )}
     </View>
   );
 }

@@ -22,6 +22,12 @@ export function StorePaywall({ store, accountId }: { store: Store; accountId: st
   const { plan = picked, price } = offers.find((offer) => offer.plan === picked) ?? offers[0] ?? {};
   const trial = trials[plan];
 
+  function choose(next: Plan) {
+    setPicked(next);
+    // Its Retry would buy the plan that was chosen before.
+    setProblem(null);
+  }
+
   const actions = (
     <>
       {problem && !running && (
@@ -65,7 +71,7 @@ export function StorePaywall({ store, accountId }: { store: Store; accountId: st
   return (
     <PaywallLayout actions={actions} seller={STORE_NAMES[store]}>
       {status === 'loading' && <PlanOptionsSkeleton />}
-      {status === 'ready' && <PlanOptions offers={offers} chosen={plan} onChoose={setPicked} />}
+      {status === 'ready' && <PlanOptions offers={offers} chosen={plan} onChoose={choose} />}
       {status === 'failed' && (
         <Banner
           message="We couldn't load the plans from the store."

@@ -19,7 +19,7 @@ export function savingText(offer: PlanOffer, offers: PlanOffer[]): string | unde
   const saving = savingOf(offer, offers);
   if (!saving) return undefined;
   const money = new Intl.NumberFormat(undefined, { style: 'currency', currency: saving.currency });
-  return `Save ${money.format(saving.perMonth)} a month (${saving.percent}%)`;
+  return `Save ${money.format(saving.perMonth)} a month`;
 }
 
 /** What pressing the button commits to. */
