@@ -4,6 +4,8 @@ import { SettingsError } from './settings';
 /** How long requests and jobs in progress get to finish. Most supervisors wait 30 seconds. */
 const GRACE_MS = 20_000;
 
+const log = createLog('error');
+
 /** Ends the process, in a plain sentence where the fault is the operator's to mend. */
 export function fail(error: unknown): never {
   if (error instanceof SettingsError) {
@@ -11,7 +13,7 @@ export function fail(error: unknown): never {
   } else if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
     console.error(`PORT is taken (${error.message}): stop what uses it, or set another.`);
   } else {
-    createLog('error').error({ err: error }, 'Fernhour has stopped');
+    log.error({ err: error }, 'Fernhour has stopped');
   }
   process.exit(1);
 }
@@ -37,5 +39,7 @@ async function serve(start: () => Promise<Service>) {
 /** Starts a service, stops it in good order on a signal, and ends the process. */
 export function runUntilStopped(start: () => Promise<Service>): void {
   process.on('uncaughtException', fail);
+  // graphile-worker does not await its record of a job's end, which fails when a connection is cut.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'Background work failed'));
   serve(start).then(() => process.exit(0), fail);
 }

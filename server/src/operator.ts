@@ -1,11 +1,17 @@
 import { grantEditor, listEditors, revokeEditor, type Command } from './accounts/commands';
 import { fail } from './lifetime';
 import { releaseContext } from './release';
+import { importCommand } from './sheets/command';
 
 const COMMANDS: { name: string; takes: string; run: Command }[] = [
   { name: 'grant-editor', takes: '<e-mail address>', run: grantEditor },
   { name: 'revoke-editor', takes: '<e-mail address>', run: revokeEditor },
   { name: 'list-editors', takes: '', run: listEditors },
+  {
+    name: 'import',
+    takes: '<sheet> [--dry-run] [--media <folder>] [--date-order dmy|mdy] [--tab <name>]',
+    run: importCommand,
+  },
 ];
 
 async function operate([name, ...args]: string[]): ReturnType<Command> {

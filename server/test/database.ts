@@ -15,5 +15,14 @@ export async function scratchDatabase() {
   await administer(`create database ${name} template template0 encoding 'UTF8'`);
   const url = new URL(ADMIN_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    url: url.href,
+    drop: () => administer(`drop database ${name} with (force)`),
+    cutConnections: () =>
+      administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+      ),
+    allowConnections: (allowed: boolean) =>
+      administer(`alter database ${name} allow_connections ${allowed}`),
+  };
 }

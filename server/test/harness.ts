@@ -67,6 +67,7 @@ export async function startTestServer({
     app,
     context,
     db,
+    database,
     env: fullEnv,
     inbox,
     callAs,

@@ -38,11 +38,12 @@ export function guardRoutes(api: FastifyInstance): void {
 
     const check = async (request: FastifyRequest) => {
       const header = request.headers.authorization;
-      if (header === undefined && access === 'anyone') return;
-      const token = header?.match(/^Bearer (\S+)$/i)?.[1];
-      request.caller = token ? await findMember(token) : null;
-      if (!request.caller) throw signedOut();
-      if (access === 'editor' && request.caller.role !== 'editor') {
+      if (header !== undefined) {
+        request.caller = await findMember(header.replace(/^Bearer /i, ''));
+        if (!request.caller) throw signedOut();
+      }
+      if (access === 'member' && !request.caller) throw signedOut();
+      if (access === 'editor' && request.caller?.role !== 'editor') {
         throw new HttpError(403, 'editors_only', 'Only editors can do this.');
       }
     };

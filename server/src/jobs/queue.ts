@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { CronItem, TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import type { Queryable } from '../db/connect';
+// Brings in every feature's declaration of its tasks.
+import type {} from './worker';
 
 /** A feature's background work. Declare each task's payload in `GraphileWorker.Tasks`. */
 export type Jobs = (context: Context) => { tasks: TaskList; cron?: CronItem[] };
