@@ -3,17 +3,18 @@ import type { Links, SheetFormat } from './formats/format';
 import type { Stored } from './plan';
 import { ID_COLUMN, type Grid } from './table';
 
-export const exportGrid = <Fields>(
-  { columns }: SheetFormat<Fields>,
+export function exportGrid<Fields>(
+  { columns, hasIds }: SheetFormat<Fields>,
   records: Stored<Fields>[],
   links: Links,
-): Grid => [
-  [...columns.map(({ name }) => name), ID_COLUMN],
-  ...records.map((record) => [
-    ...columns.map(({ write }) => guardFormula(tidy(write(record, links)))),
-    record.id,
-  ]),
-];
+): Grid {
+  const idColumn = { name: ID_COLUMN, write: ({ id }: Stored<Fields>) => id };
+  const all = hasIds ? [...columns, idColumn] : columns;
+  return [
+    all.map(({ name }) => name),
+    ...records.map((record) => all.map(({ write }) => guardFormula(tidy(write(record, links))))),
+  ];
+}
 
 /** The header, and one row to show how each cell is written. */
 export const templateGrid = <Fields>({ columns }: SheetFormat<Fields>): Grid => [

@@ -1,6 +1,6 @@
 export * from './assets';
 export { readLength } from './cells/amounts';
-export { findDateOrder } from './cells/dates';
+export { findDateOrder, readDate } from './cells/dates';
 export { readIngredient } from './cells/lines';
 export * from './export';
 export { FileMatcher } from './files';

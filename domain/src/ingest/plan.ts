@@ -40,7 +40,7 @@ function recordMatcher<Fields>(stored: Stored<Fields>[], { format, links }: Shee
   return (reader: RowReader<Fields>): Stored<Fields> | undefined => {
     const key = keyOf(reader.read(keyColumns));
     if (reader.errors.length) return undefined;
-    const id = reader.row.cells.get(ID_COLUMN)?.toLowerCase();
+    const id = format.hasIds && reader.row.cells.get(ID_COLUMN)?.toLowerCase();
     const match = (id && byId.get(id)) || byKey.get(key);
     if (match === 'several') {
       reader.refuse(

@@ -25,7 +25,7 @@ export async function upsertAll<Table extends Edited>(
 ): Promise<void> {
   const target: Edited = table;
   const given = Object.keys(rows[0] ?? {})
-    .filter((key) => key !== 'id')
+    .filter((key) => key !== 'id' && key !== 'createdAt')
     .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]);
   await tx
     .insert(target)

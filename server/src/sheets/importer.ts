@@ -10,7 +10,7 @@ import {
 } from '@fernhour/domain/ingest';
 import { sql } from 'drizzle-orm';
 import { trainers } from '../catalogue/tables';
-import type { Database, Queryable } from '../db/connect';
+import type { Queryable } from '../db/connect';
 import { recordChanges, type Author } from '../editor/changes';
 import { inBatches } from './bulk';
 import { openSheet, type OpenSheet } from './open';
@@ -37,12 +37,14 @@ async function store<Fields>(
   );
 
   const identified = writes.map((write) => ({ ...write, id: write.id ?? randomUUID() }));
-  await inBatches(identified, (batch) =>
-    shelf.save(
-      tx,
-      batch.map(({ id, record }) => ({ ...record, id })),
-    ),
-  );
+  // Members see the newest first, so dating new records downwards keeps the sheet's order.
+  const now = Date.now();
+  const records = identified.map(({ id, record }, at) => ({
+    ...record,
+    id,
+    createdAt: new Date(now - at),
+  }));
+  await inBatches(records, (batch) => shelf.save(tx, batch));
   await recordChanges(
     tx,
     author,
@@ -63,7 +65,7 @@ function notesOf({ table: { unknownColumns }, notes }: OpenSheet, links: Links):
   return [
     ...notes,
     ...listed(unknownColumns, 'unknown column', 'left out'),
-    ...listed(names, 'new trainer', 'named'),
+    ...listed(names, 'new trainer', 'to add'),
   ];
 }
 
@@ -72,7 +74,7 @@ function notesOf({ table: { unknownColumns }, notes }: OpenSheet, links: Links):
  * while any row has an error or any file is still to be uploaded.
  */
 export async function importSheet(
-  db: Database,
+  db: Queryable,
   bytes: Buffer,
   options: ImportOptions,
   author: Author,

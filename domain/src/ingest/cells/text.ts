@@ -6,7 +6,13 @@ export const excerpt = (text: string, max: number): string =>
 
 export const quoted = (text: string): string => `“${excerpt(text, 60)}”`;
 
-export const tidy = (text: string): string => text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+/** Text as every kind of sheet can hold it: one kind of line break, and no other control codes. */
+export const tidy = (text: string): string =>
+  text
+    .replace(/\r\n?|\v/g, '\n')
+    .replace(/[^\P{Cc}\n\t\0]/gu, '')
+    .normalize('NFC')
+    .trim();
 
 /** A name without what people vary when they type it again: case, spacing, the apostrophe's shape. */
 export const nameKey = (name: string): string =>

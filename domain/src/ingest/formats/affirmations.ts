@@ -23,6 +23,7 @@ export const AFFIRMATION_SHEET: SheetFormat<AffirmationInput> = {
       read: (text) => ({ text }),
     },
   ],
+  hasIds: false,
   blank: { date: '', text: '' },
   titleOf: ({ date }) => date,
   check: (draft) => affirmationInputSchema.safeParse(draft),

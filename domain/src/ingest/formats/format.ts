@@ -46,6 +46,8 @@ export interface Checked<Fields> {
 /** One kind of sheet. Import, export and the template all follow its columns. */
 export interface SheetFormat<Fields> {
   columns: Column<Fields>[];
+  /** Records can share their key columns, so rows may carry an id that tells them apart. */
+  hasIds: boolean;
   /** What a new record starts from. */
   blank: Fields;
   titleOf: (record: Fields) => string;

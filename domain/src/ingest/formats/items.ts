@@ -130,6 +130,7 @@ function checkItem(draft: SheetItem, { files }: Links): Checked<SheetItem> {
 
 export const ITEM_SHEET: SheetFormat<SheetItem> = {
   columns: COLUMNS,
+  hasIds: true,
   blank: {
     title: '',
     type: 'meditation',

@@ -57,6 +57,7 @@ export const RECIPE_SHEET: SheetFormat<RecipeInput> = {
     freeColumn,
     coverColumn('overnight-oats.jpg'),
   ],
+  hasIds: true,
   blank: {
     title: '',
     mealType: 'breakfast',
