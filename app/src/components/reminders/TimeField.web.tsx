@@ -7,7 +7,7 @@ export function TimeField({ value, onChange }: TimeFieldProps) {
       <input
         type="time"
         aria-label="Time"
-        className="min-w-0 rounded-md px-2 font-heavy text-4xl text-ink"
+        className="min-w-0 rounded-md px-2 font-heavy text-3xl text-ink"
         defaultValue={value}
         onChange={({ target }) => target.value && onChange(target.value)}
         onBlur={({ target }) => (target.value = value)}

@@ -75,7 +75,11 @@ export function Hero({ hour }: { hour: number }) {
             <Text size="sm" tone="onNight" className="text-center">
               Today’s affirmation
             </Text>
-            <Text size={wide ? '2xl' : 'xl'} weight="bold" tone="onNight" className="text-center">
+            <Text
+              size={wide ? '2xl' : 'xl'}
+              weight="bold"
+              tone="onNight"
+              className="text-center web:text-balance">
               {affirmation.text}
             </Text>
           </>
