@@ -8,9 +8,13 @@ import { Remarks } from './Remarks';
 export function Imported({ report }: { report: ImportReport }) {
   const { kind, files, warnings } = report;
   const { added, changed, unchanged } = tally(report);
+  const hasHidden = added > 0 && kind !== 'affirmations';
   const actions = (
     <>
-      <LinkButton variant="primary" to={`/${kind}`} onClick={startOver}>
+      <LinkButton
+        variant="primary"
+        to={`/${kind}${hasHidden ? '?status=hidden' : ''}`}
+        onClick={startOver}>
         Open {kind}
       </LinkButton>
       <Button onPress={startOver}>Import another sheet</Button>
@@ -22,9 +26,7 @@ export function Imported({ report }: { report: ImportReport }) {
         <div role="status">
           <EmptyState icon="checkmarkCircle" title="Sheet imported" actions={actions}>
             {added} added, {changed} changed, {unchanged} unchanged.
-            {added > 0 &&
-              kind !== 'affirmations' &&
-              ` New ${kind} stay hidden until you publish them.`}
+            {hasHidden && ` New ${kind} stay hidden until you publish them.`}
             {files.length > 0 &&
               ' The server goes on processing the files even if you close this tab, and Library health lists any that fail.'}
           </EmptyState>
