@@ -61,7 +61,7 @@ export default defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // jest.mock factories cannot use import.
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid(['domain/**'], workspaces('app', 'server', 'console'), {

@@ -6,7 +6,7 @@ import { FIXED_COLORS } from '../../app/src/constants/tokens';
 import { LOGO } from '../../app/src/helper/fern';
 
 const { accent, onAccent, onNight } = FIXED_COLORS;
-const app = join(__dirname, '../../app');
+const app = join(import.meta.dirname, '../../app');
 
 const ground = (radius: number) =>
   `<rect width="100" height="100" rx="${radius}" fill="${onAccent}"/>`;
