@@ -1,4 +1,6 @@
 export * from './changes';
+export * from './files';
+export * from './health';
 export * from './inputs';
 export * from './publishing';
 export * from './records';

@@ -82,8 +82,6 @@ function checkItem(item: ItemInput, context: z.RefinementCtx): void {
   const refuse = (path: (string | number)[], message: string) =>
     context.addIssue({ code: 'custom', path, message });
 
-  if (breaksWorkoutRule(item)) refuse(['durationSec'], WORKOUT_LENGTH_RULE);
-
   if (item.type === 'breathwork') {
     if (!item.breathPattern) refuse(['breathPattern'], 'Breathwork needs a breath pattern');
     if (item.mediaId) refuse(['mediaId'], 'Breathwork follows its pattern and takes no file');
@@ -100,18 +98,28 @@ function checkItem(item: ItemInput, context: z.RefinementCtx): void {
   item.segments.forEach(({ startSec }, at) => {
     const path = ['segments', at, 'startSec'];
     if (item.durationSec !== null && startSec >= item.durationSec) {
-      refuse(path, `Start before the end, ${formatClock(item.durationSec)}`);
+      refuse(path, `Start the marker before the end, ${formatClock(item.durationSec)}`);
     } else if (item.segments.findIndex((other) => other.startSec === startSec) < at) {
       refuse(path, `Another marker starts at ${formatClock(startSec)}`);
     }
   });
 }
 
-export const itemInputSchema = itemFieldsSchema.superRefine(checkItem).overwrite((item) => ({
-  ...item,
-  durationSec: item.breathPattern ? breathDurationSec(item.breathPattern) : item.durationSec,
-  segments: item.segments.toSorted((a, b) => a.startSec - b.startSec),
-}));
+const lengthFields = itemFieldsSchema.pick({ type: true, durationSec: true });
+
+export const itemInputSchema = itemFieldsSchema
+  .refine((item) => !breaksWorkoutRule(item), {
+    path: ['durationSec'],
+    error: WORKOUT_LENGTH_RULE,
+    // It is checked even while other fields are unfinished.
+    when: ({ value }) => lengthFields.safeParse(value).success,
+  })
+  .superRefine(checkItem)
+  .overwrite((item) => ({
+    ...item,
+    durationSec: item.breathPattern ? breathDurationSec(item.breathPattern) : item.durationSec,
+    segments: item.segments.toSorted((a, b) => a.startSec - b.startSec),
+  }));
 
 export const recipeInputSchema = z.object({
   ...listed,

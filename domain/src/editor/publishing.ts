@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from '../schemas/common';
-import type { FileState, ItemRow } from './rows';
+import type { ItemRow } from './rows';
 
 export const MAX_PUBLISHED_AT_ONCE = 20_000;
 
@@ -17,16 +17,11 @@ export const publishResultSchema = z.object({
 });
 export type PublishResult = z.infer<typeof publishResultSchema>;
 
-const NOT_PLAYABLE: Record<FileState['state'], string> = {
-  none: 'It has no recording yet.',
-  working: 'Its recording is still being prepared.',
-  ready: 'Its recording is still being prepared.',
-  failed: 'Its recording could not be used.',
-};
-
 export function whyNotPublishable(
   item: Pick<ItemRow, 'type' | 'playingId' | 'media'>,
 ): string | null {
   if (item.type === 'breathwork' || item.playingId) return null;
-  return [NOT_PLAYABLE[item.media.state], item.media.problem].filter(Boolean).join(' ');
+  if (item.media.state === 'none') return 'It has no recording yet.';
+  if (item.media.state !== 'failed') return 'Its recording is still being prepared.';
+  return `Its recording could not be used. ${item.media.problem ?? ''}`.trim();
 }

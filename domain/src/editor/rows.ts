@@ -6,14 +6,8 @@ import {
   trainerSchema,
 } from '../schemas/catalogue';
 import { idSchema, instantSchema } from '../schemas/common';
+import { fileStateSchema } from './files';
 import { versionSchema } from './records';
-
-/** Where the newest upload for a slot stands. */
-const fileStateSchema = z.object({
-  state: z.enum(['none', 'working', 'ready', 'failed']),
-  problem: z.string().nullable(),
-});
-export type FileState = z.infer<typeof fileStateSchema>;
 
 const pictured = { thumbUrl: z.string().nullable(), cover: fileStateSchema };
 

@@ -1,24 +1,13 @@
-import type { AssetStatus } from '@fernhour/domain';
-import type { FileState } from '@fernhour/domain/editor';
+import { fileState } from '@fernhour/domain/editor';
 import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../db/connect';
 import { HttpError } from '../http/errors';
 import { coverUrl } from '../media/layout';
 import type { Settings } from '../settings';
-import { assets } from '../uploads/tables';
+import { assets, type AssetRow } from '../uploads/tables';
 
-interface Upload {
-  id: string;
-  status: AssetStatus;
-  problem: string | null;
-}
-
-export function fileState(upload: Upload | null): FileState {
-  if (!upload) return { state: 'none', problem: null };
-  if (upload.status === 'failed') return { state: 'failed', problem: upload.problem };
-  return { state: upload.status === 'ready' ? 'ready' : 'working', problem: null };
-}
+type Upload = Pick<AssetRow, 'id' | 'status' | 'problem'>;
 
 /** Join this on a row's cover or photo, select `pictureColumns`, and hand them to `pictured`. */
 export const picture = alias(assets, 'picture');

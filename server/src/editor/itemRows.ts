@@ -1,11 +1,10 @@
-import type { ItemRow } from '@fernhour/domain/editor';
-import { mediaMisfit } from '@fernhour/domain/ingest';
+import { mediaState, type ItemRow } from '@fernhour/domain/editor';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { contentItems } from '../catalogue/tables';
 import type { Queryable } from '../db/connect';
 import type { Settings } from '../settings';
 import { assets } from '../uploads/tables';
-import { fileState, picture, pictureColumns, pictured } from './files';
+import { picture, pictureColumns, pictured } from './files';
 
 export const newestMediaId = sql<
   string | null
@@ -54,13 +53,10 @@ export async function listItems(
     .leftJoin(assets, eq(assets.id, newestMediaId))
     .where(where);
 
-  return rows.map(({ cover, upload, ...row }) => {
-    const misfit = upload?.status === 'ready' && mediaMisfit(row.type, upload);
-    return {
-      ...row,
-      ...pictured(settings, cover),
-      updatedAt: row.updatedAt.toISOString(),
-      media: misfit ? { state: 'failed', problem: misfit } : fileState(upload),
-    };
-  });
+  return rows.map(({ cover, upload, ...row }) => ({
+    ...row,
+    ...pictured(settings, cover),
+    updatedAt: row.updatedAt.toISOString(),
+    media: mediaState(row.type, upload),
+  }));
 }

@@ -1,4 +1,5 @@
 import {
+  fileState,
   itemInputSchema,
   itemRowSchema,
   whyNotPublishable,
@@ -12,7 +13,7 @@ import type { Transaction } from '../db/connect';
 import { HttpError } from '../http/errors';
 import { attachMedia } from '../uploads/attach';
 import { assets } from '../uploads/tables';
-import { fileState, holdFile, holdPicture } from './files';
+import { holdFile, holdPicture } from './files';
 import { listItems, newestMediaId, sharedColumns } from './itemRows';
 import type { Publishable } from './publishing';
 
@@ -31,8 +32,11 @@ async function playingFile(tx: Transaction, id: string, { type }: ItemInput) {
 /** The item's media columns. A file's own length always replaces the one that was sent. */
 async function mediaColumns(tx: Transaction, id: string, item: ItemInput) {
   const chosen = item.mediaId ? await holdFile(tx, item.mediaId) : null;
-  const misfit = chosen?.status === 'ready' && mediaMisfit(item.type, chosen);
-  if (misfit) throw new HttpError(400, 'invalid', misfit);
+  if (chosen?.status === 'ready') {
+    const measured = itemInputSchema.safeParse({ ...item, durationSec: chosen.durationSec });
+    const fault = mediaMisfit(item.type, chosen) ?? measured.error?.issues[0]?.message;
+    if (fault) throw new HttpError(400, 'invalid', fault);
+  }
 
   const playing = chosen && (await playingFile(tx, id, item));
   const media = {

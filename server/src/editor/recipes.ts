@@ -17,7 +17,6 @@ export const recipeSubject: Publishable<RecipeInput, RecipeRow> = {
   table: recipes,
   inputSchema: recipeInputSchema,
   rowSchema: recipeRowSchema,
-  whenInUse: 'Members have saved this recipe. Hide it instead.',
   titleOf: (recipe) => recipe.title,
   holdFiles: (tx, recipe) => holdPicture(tx, recipe.coverId),
 

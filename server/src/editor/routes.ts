@@ -6,10 +6,9 @@ import {
   publishResultSchema,
   versionSchema,
 } from '@fernhour/domain/editor';
-import { idSchema } from '@fernhour/domain/schemas';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import type { Routes } from '../http/routes';
+import { idParams as params, noContent, type Routes } from '../http/routes';
 import { affirmationSubject } from './affirmations';
 import { listChanges, type Author } from './changes';
 import { itemSubject } from './items';
@@ -21,11 +20,7 @@ import { trainerSubject } from './trainers';
 const PUBLISHABLE: Publishable[] = [itemSubject, recipeSubject];
 const SUBJECTS: Subject[] = [...PUBLISHABLE, trainerSubject, affirmationSubject];
 
-/** Above the longest recipe that the schema allows, in any script. */
-const RECORD_BYTES = 256 * 1024;
 const BYTES_PER_ID = 40;
-
-const params = z.object({ id: idSchema });
 
 // The values have the input's shape but may break its rules, as markers do past a shorter new file.
 const storedSchema = params.extend({ version: versionSchema, values: z.unknown() });
@@ -42,19 +37,31 @@ export const editorRoutes: Routes = async (api) => {
   for (const subject of SUBJECTS) {
     const path = `/editor/${subject.kind}s`;
 
-    api.get(path, { schema: { response: { 200: z.array(subject.rowSchema) } } }, () =>
-      subject.list(context),
+    api.get(
+      path,
+      {
+        schema: { summary: `Every ${subject.kind}`, response: { 200: z.array(subject.rowSchema) } },
+      },
+      () => subject.list(context),
     );
 
-    api.get(`${path}/:id`, { schema: { params, response: { 200: storedSchema } } }, (request) =>
-      readRecord(db, subject, request.params.id),
+    api.get(
+      `${path}/:id`,
+      {
+        schema: {
+          summary: `One ${subject.kind}, with its version`,
+          params,
+          response: { 200: storedSchema },
+        },
+      },
+      (request) => readRecord(db, subject, request.params.id),
     );
 
     api.put(
       `${path}/:id`,
       {
-        bodyLimit: RECORD_BYTES,
         schema: {
+          summary: `Save one ${subject.kind}`,
           description: 'Send the version that was read, or 0 to create. 409 if it is stale.',
           params,
           body: z.object({ version: versionSchema, values: subject.inputSchema }),
@@ -67,7 +74,14 @@ export const editorRoutes: Routes = async (api) => {
 
     api.delete(
       `${path}/:id`,
-      { schema: { params, querystring: z.object({ version: z.coerce.number().int().min(1) }) } },
+      {
+        schema: {
+          summary: `Delete one ${subject.kind} that nothing else needs`,
+          params,
+          querystring: z.object({ version: z.coerce.number().int().min(1) }),
+          response: noContent,
+        },
+      },
       async (request, reply) => {
         await deleteRecord(db, authorOf(request), subject, { ...request.params, ...request.query });
         return reply.code(204).send();
@@ -80,7 +94,11 @@ export const editorRoutes: Routes = async (api) => {
       `/editor/${subject.kind}s/publish`,
       {
         bodyLimit: MAX_PUBLISHED_AT_ONCE * BYTES_PER_ID,
-        schema: { body: publishRequestSchema, response: { 200: publishResultSchema } },
+        schema: {
+          summary: `Publish or hide ${subject.kind}s`,
+          body: publishRequestSchema,
+          response: { 200: publishResultSchema },
+        },
       },
       (request) => setPublished(context, authorOf(request), subject, request.body),
     );
@@ -88,7 +106,13 @@ export const editorRoutes: Routes = async (api) => {
 
   api.get(
     '/editor/changes',
-    { schema: { querystring: changeQuerySchema, response: { 200: changePageSchema } } },
+    {
+      schema: {
+        summary: 'Who changed what, newest first',
+        querystring: changeQuerySchema,
+        response: { 200: changePageSchema },
+      },
+    },
     (request) => listChanges(db, request.query),
   );
 };
