@@ -5,7 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="../app/public/logo.svg" />
+    <!-- No request for /favicon.ico: Brand.tsx sets the icon. -->
+    <link rel="icon" href="data:," />
     <title>Fernhour console</title>
   </head>
   <body>

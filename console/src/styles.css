@@ -35,6 +35,8 @@
   }
   body {
     @apply bg-page text-base break-words text-ink antialiased;
+    text-rendering: geometricPrecision;
+    word-spacing: 1px;
   }
   * {
     @apply border-border;
@@ -60,12 +62,28 @@
     @apply read-only:border-transparent read-only:bg-raised pointer-coarse:text-lg;
   }
 
-  .logo {
-    background: url('../../app/public/logo.svg') center / contain;
-  }
-
   .text-link {
     @apply rounded-sm font-semibold text-accent-ink underline-offset-2 hover:underline;
+  }
+
+  .markdown {
+    @apply space-y-3;
+    :is(h1, h2, h3, h4, h5, h6) {
+      @apply text-lg font-bold;
+    }
+    :is(ol, ul) {
+      @apply space-y-2 pl-6 marker:font-bold marker:text-accent-ink;
+      list-style: revert;
+    }
+    a {
+      @apply text-accent-ink underline;
+    }
+    blockquote {
+      @apply border-l-3 border-accent pl-3 text-muted;
+    }
+    pre {
+      @apply whitespace-pre-wrap;
+    }
   }
 
   .data-table {

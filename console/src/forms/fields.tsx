@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { Select, type SelectProps } from '../ui/Select';
 import { Switch, type SwitchProps } from '../ui/Switch';
 import { TextInput, type TextInputProps } from '../ui/TextInput';
@@ -8,8 +8,22 @@ export type Bound<Props> = Omit<Props, 'value' | 'onChange' | 'error'> & { name:
 
 export function useField(name: string) {
   const { field, fieldState } = useController({ name });
-  const { value, onChange, onBlur, ref } = field;
-  return { value, onChange, onBlur, ref, error: fieldState.error?.message };
+  const { trigger } = useFormContext();
+  const { value, ref } = field;
+  const error = fieldState.error?.message;
+  return {
+    value,
+    ref,
+    error,
+    onChange(next: unknown) {
+      field.onChange(next);
+      if (error) void trigger(name);
+    },
+    // Passing through an empty field is no mistake yet.
+    onBlur() {
+      if (value !== '' && value !== null) void trigger(name);
+    },
+  };
 }
 
 export function TextField({ name, ...props }: Bound<TextInputProps>) {

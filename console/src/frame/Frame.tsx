@@ -1,9 +1,10 @@
+import { useRef } from 'react';
 import { Dialog as AriaDialog, DialogTrigger, Modal, ModalOverlay } from 'react-aria-components';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { useSession } from '../api/session';
 import { SignInForm } from '../signIn/SignInForm';
 import { SignInPage } from '../signIn/SignInPage';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Toasts } from '../ui/toast';
 import { Brand } from './Brand';
@@ -29,14 +30,21 @@ function TopBar({ email }: { email: string }) {
 
 export function Frame() {
   const session = useSession();
+  const main = useRef<HTMLElement>(null);
   if (!session) return <SignInPage />;
   return (
     <div className="flex min-h-dvh flex-col lg:pl-62">
+      <Button
+        variant="primary"
+        className="fixed top-2 left-2 z-30 not-focus:-top-20"
+        onPress={() => main.current?.focus()}>
+        Skip to content
+      </Button>
       <TopBar email={session.email} />
       <header className="fixed inset-y-0 left-0 w-62 border-r max-lg:hidden">
         <Sidebar email={session.email} />
       </header>
-      <main className="flex grow flex-col">
+      <main ref={main} tabIndex={-1} className="flex grow flex-col outline-none">
         <Outlet />
       </main>
       {!session.token && (

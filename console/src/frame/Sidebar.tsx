@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Form, NavLink } from 'react-router';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { UploadIndicator } from '../uploads/UploadIndicator';
 import { Brand } from './Brand';
 
 const GROUPS = [
@@ -49,6 +50,7 @@ export function Sidebar({ email, onLeave }: { email: string; onLeave?(): void })
           </div>
         ))}
       </nav>
+      <UploadIndicator />
       {/* Signing out is a navigation, so a form with unsaved work gets to ask first. */}
       <Form
         method="post"

@@ -33,6 +33,7 @@ export { default as logOut } from 'ionicons/dist/svg/log-out-outline.svg';
 export { default as menu } from 'ionicons/dist/svg/menu-outline.svg';
 export { default as moon } from 'ionicons/dist/svg/moon-outline.svg';
 export { default as musicalNotes } from 'ionicons/dist/svg/musical-notes-outline.svg';
+export { default as pencil } from 'ionicons/dist/svg/pencil-outline.svg';
 export { default as people } from 'ionicons/dist/svg/people-outline.svg';
 export { default as peopleFilled } from 'ionicons/dist/svg/people.svg';
 export { default as person } from 'ionicons/dist/svg/person-outline.svg';
