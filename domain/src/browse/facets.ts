@@ -1,7 +1,6 @@
-import { CATEGORY_LABELS, MEAL_LABELS, STYLE_LABELS, TYPE_LABELS } from '../labels';
+import { MEAL_LABELS, STYLE_LABELS, TYPE_LABELS } from '../labels';
 import type { ContentSummary, RecipeSummary } from '../schemas/catalogue';
 import {
-  CATEGORIES,
   CATEGORY_OF,
   MEAL_TYPES,
   WORKOUT_STYLES,
@@ -10,8 +9,11 @@ import {
 } from '../vocabulary';
 import type { Facet, FilterChip } from './filter';
 
-type Item = Pick<ContentSummary, 'type' | 'durationSec' | 'style' | 'equipment' | 'tags' | 'free'>;
-type Dish = Pick<RecipeSummary, 'mealType' | 'prepMin' | 'free'>;
+export type FilteredItem = Pick<
+  ContentSummary,
+  'type' | 'durationSec' | 'style' | 'equipment' | 'tags' | 'free'
+>;
+export type FilteredRecipe = Pick<RecipeSummary, 'mealType' | 'prepMin' | 'free'>;
 
 /** These tags steer routines and recommendations; they are not areas of life. */
 const NOT_TOPICS = new Set(['morning', 'evening', 'energy', 'calm', 'fitness', 'nutrition']);
@@ -21,7 +23,7 @@ const FREE: Facet<{ free: boolean }> = {
   chips: [{ value: 'yes', label: 'Free', matches: (item) => item.free }],
 };
 
-const EQUIPMENT: Facet<Item> = {
+const EQUIPMENT: Facet<FilteredItem> = {
   key: 'equipment',
   chips: [
     { value: 'no', label: 'No equipment', matches: (item) => item.equipment.length === 0 },
@@ -38,15 +40,16 @@ const upTo = <Timed>(limits: number[], minutesOf: (item: Timed) => number): Face
   })),
 });
 
-const lengths = (...limits: number[]) => upTo<Item>(limits, (item) => item.durationSec / 60);
+const lengths = (...limits: number[]) =>
+  upTo<FilteredItem>(limits, (item) => item.durationSec / 60);
 
-const typeChip = (type: ContentType, label = TYPE_LABELS[type]): FilterChip<Item> => ({
+const typeChip = (type: ContentType, label = TYPE_LABELS[type]): FilterChip<FilteredItem> => ({
   value: type,
   label,
   matches: (item) => item.type === type,
 });
 
-const STYLE_CHIPS = WORKOUT_STYLES.map((style): FilterChip<Item> => ({
+const STYLE_CHIPS = WORKOUT_STYLES.map((style): FilterChip<FilteredItem> => ({
   value: style,
   label: STYLE_LABELS[style],
   matches: (item) => item.style === style,
@@ -56,7 +59,7 @@ export const capitalise = (text: string): string =>
   text.replace(/^./u, (first) => first.toUpperCase());
 
 /** A chip for each of the items' own tags, the most used first. */
-function topics(items: readonly Item[]): Facet<Item> {
+function topics(items: readonly FilteredItem[]): Facet<FilteredItem> {
   const uses = new Map<string, number>();
   for (const tag of items.flatMap((item) => item.tags)) {
     if (!NOT_TOPICS.has(tag)) uses.set(tag, (uses.get(tag) ?? 0) + 1);
@@ -73,7 +76,7 @@ function topics(items: readonly Item[]): Facet<Item> {
   };
 }
 
-const FACETS: Record<Category, (items: readonly Item[]) => Facet<Item>[]> = {
+const FACETS: Record<Category, (items: readonly FilteredItem[]) => Facet<FilteredItem>[]> = {
   meditate: (items) => [topics(items), lengths(5, 10, 15), FREE],
   breathe: () => [lengths(1, 3, 5), FREE],
   sleep: () => [
@@ -92,7 +95,7 @@ const FACETS: Record<Category, (items: readonly Item[]) => Facet<Item>[]> = {
   ],
 };
 
-export const RECIPE_FACETS: Facet<Dish>[] = [
+export const RECIPE_FACETS: Facet<FilteredRecipe>[] = [
   {
     key: 'meal',
     chips: MEAL_TYPES.map((meal) => ({
@@ -101,35 +104,15 @@ export const RECIPE_FACETS: Facet<Dish>[] = [
       matches: (recipe) => recipe.mealType === meal,
     })),
   },
-  upTo<Dish>([10, 20, 30], (recipe) => recipe.prepMin),
+  upTo<FilteredRecipe>([10, 20, 30], (recipe) => recipe.prepMin),
   FREE,
 ];
 
 /** A category's items, and the chips that narrow them. */
-export function categoryList<Listed extends Item>(
+export function categoryList<Listed extends FilteredItem>(
   category: Category,
   content: readonly Listed[],
-): { items: Listed[]; facets: Facet<Item>[] } {
+): { items: Listed[]; facets: Facet<FilteredItem>[] } {
   const items = content.filter((item) => CATEGORY_OF[item.type] === category);
   return { items, facets: FACETS[category](items).filter(({ chips }) => chips.length > 0) };
 }
-
-const unmatched = <Listed>(
-  section: string,
-  { items, facets }: { items: readonly Listed[]; facets: Facet<Listed>[] },
-) =>
-  facets
-    .flatMap(({ chips }) => chips)
-    .filter((chip) => !items.some(chip.matches))
-    .map(({ label }) => ({ section, label }));
-
-/** The chips that lead members to an empty list, given what is published. */
-export const emptyChips = (published: {
-  content: readonly Item[];
-  recipes: readonly Dish[];
-}): { section: string; label: string }[] => [
-  ...CATEGORIES.flatMap((category) =>
-    unmatched(CATEGORY_LABELS[category], categoryList(category, published.content)),
-  ),
-  ...unmatched('Eat', { items: published.recipes, facets: RECIPE_FACETS }),
-];

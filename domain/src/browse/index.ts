@@ -1,3 +1,4 @@
+export * from './coverage';
 export * from './facets';
 export * from './filter';
 export * from './suggestions';

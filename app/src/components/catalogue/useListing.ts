@@ -25,7 +25,7 @@ function describe(item: Listed, trainer: string | undefined) {
   const length = item.type === 'sound' ? 'Loops' : formatLength(item.durationSec);
   return {
     length,
-    byline: trainer ? `${trainer} · ${kind}` : kind,
+    byline: trainer ? `${kind} · ${trainer}` : kind,
     // A card is too narrow for the whole byline.
     card: {
       badge: item.mediaKind === 'video' ? `${length} · ${kind}` : length,

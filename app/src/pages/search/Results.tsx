@@ -1,0 +1,86 @@
+import { capitalise, countOf } from '@fernhour/domain';
+import { memo, useMemo } from 'react';
+import { Grid } from '@components/catalogue/Grid';
+import { ItemRow } from '@components/catalogue/ItemRow';
+import { RowsSkeleton } from '@components/catalogue/RowsSkeleton';
+import { useColumns } from '@components/catalogue/useColumns';
+import { ScrollBody } from '@components/Screen';
+import { LoadFailed, StateView } from '@components/StateView';
+import { Button } from '@components/ui/button';
+import { Card } from '@components/ui/card';
+import { Text } from '@components/ui/text';
+import { refreshCatalogue, useCatalogue } from '@store/catalogue';
+import type { Entry, Tab } from './entries';
+import { PageRow } from './PageRow';
+import type { Search } from './searchIndex';
+
+function Result({ item: { target } }: { item: Entry }) {
+  if (!('route' in target)) return <ItemRow item={target} />;
+  return (
+    <Card className="min-h-20 grow justify-center py-0 pl-5">
+      <PageRow page={target} />
+    </Card>
+  );
+}
+
+interface ResultsProps {
+  search: Search;
+  indexing: boolean;
+  query: string;
+  tab: Tab;
+  onTab: (tab: Tab) => void;
+}
+
+export const Results = memo(function Results({
+  search,
+  indexing,
+  query,
+  tab,
+  onTab,
+}: ResultsProps) {
+  const status = useCatalogue((state) => state.status);
+  const columns = Math.min(2, useColumns(350));
+  const found = useMemo(() => search(query), [search, query]);
+  const shown = useMemo(
+    () => found.filter((entry) => tab === 'all' || entry.tab === tab),
+    [found, tab],
+  );
+
+  if (shown.length > 0) {
+    const count = (
+      <Text aria-live="polite" size="sm" tone="muted" className="py-2">
+        {countOf(shown.length, 'result')}
+      </Text>
+    );
+    return (
+      <Grid
+        items={shown}
+        Cell={Result}
+        columns={columns}
+        subject={`${tab} ${query}`}
+        header={count}
+      />
+    );
+  }
+
+  return (
+    <ScrollBody>
+      {status === 'failed' ? (
+        <LoadFailed what="the library" onRetry={refreshCatalogue} />
+      ) : indexing || status === 'loading' ? (
+        <RowsSkeleton />
+      ) : (
+        <StateView
+          icon="search-outline"
+          title={query ? `Nothing found for '${query}'` : 'Nothing here yet'}
+          message={
+            found.length > 0
+              ? `Not under ${capitalise(tab)}, but the other tabs have ${countOf(found.length, 'result')}.`
+              : 'Try fewer words, a topic such as sleep, or the name of a trainer.'
+          }>
+          {found.length > 0 && <Button label="Show all results" onPress={() => onTab('all')} />}
+        </StateView>
+      )}
+    </ScrollBody>
+  );
+});
