@@ -4,6 +4,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './accounts/routes';
 import { signInRoutes } from './accounts/signInRoutes';
 import { billingRoutes } from './billing/routes';
+import { editionKeeper } from './catalogue/edition';
 import { catalogueRoutes } from './catalogue/routes';
 import type { Context } from './context';
 import { editorRoutes } from './editor/routes';
@@ -53,6 +54,7 @@ export interface AppOptions {
 }
 
 async function memberApi(api: FastifyInstance) {
+  api.decorate('currentEdition', editionKeeper(api.context));
   api.setSerializerCompiler(() => JSON.stringify);
   api.addHook('onRequest', ({ headers }, _reply, done) => {
     // Some HTTP clients name a content type even when they send no body.

@@ -106,6 +106,13 @@ test('neither a code, its address nor a token is stored as it was sent', async (
   }
 });
 
+test('requests that arrive together are each answered as their own member', async () => {
+  const members = await Promise.all(times(6, () => server.addMember()));
+  const callers = [...members, { call: server.callAs('made-up') }, ...members];
+  const replies = await Promise.all(callers.map(({ call }) => call('GET', '/me')));
+  expect(replies.map((reply) => reply.json().id)).toEqual(callers.map(({ id }) => id));
+});
+
 test('signing out revokes that token alone', async () => {
   const phone = await server.addMember();
   const website = await server.addMember({ email: phone.email });

@@ -79,9 +79,10 @@ test('a hidden item leaves the catalogue and cannot be opened or played', async 
 test('the catalogue holds nothing that a subscription pays for', async () => {
   const pattern = { inhaleSec: 4, hold1Sec: 0, exhaleSec: 6, hold2Sec: 0, cycles: 6 };
   const { id } = await server.addItem({ type: 'breathwork', mediaId: null });
-  await db.insert(breathPatterns).values({ contentId: id, ...pattern });
   const { mediaId } = await server.addItem();
   await server.addRecipe();
+  await fetchCatalogue();
+  await db.insert(breathPatterns).values({ contentId: id, ...pattern });
 
   const { body } = await fetchCatalogue();
   for (const secret of ['inhaleSec', 'rolled oats', 'Stir', mediaId]) {

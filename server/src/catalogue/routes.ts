@@ -1,34 +1,10 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import { catalogueSchema, contentItemSchema, recipeSchema } from '@fernhour/domain/schemas';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { idParams, type Routes } from '../http/routes';
-import { assets } from '../uploads/tables';
-import { catalogueDocument } from './document';
-import { contentFields, presentContent, readyPicture, recipeFields, withCover } from './fields';
-import { breathPatterns, contentItems, recipes } from './tables';
 import { unlock } from './unlock';
 
 export const catalogueRoutes: Routes = async (api) => {
-  const { db, settings } = api.context;
-  const currentDocument = catalogueDocument(api.context);
-
-  const { contentId, ...breathPattern } = getTableColumns(breathPatterns);
-  const contentById = db
-    .select({ ...contentFields, segments: contentItems.segments, breathPattern })
-    .from(contentItems)
-    .leftJoin(assets, readyPicture(contentItems.coverId))
-    .leftJoin(breathPatterns, eq(contentId, contentItems.id))
-    .where(eq(contentItems.id, sql.placeholder('id')))
-    .prepare('content_by_id');
-
-  const recipeById = db
-    .select({ ...recipeFields, ingredients: recipes.ingredients, stepsMd: recipes.stepsMd })
-    .from(recipes)
-    .leftJoin(assets, readyPicture(recipes.coverId))
-    .where(eq(recipes.id, sql.placeholder('id')))
-    .prepare('recipe_by_id');
-
   api.get(
     '/catalogue',
     {
@@ -39,7 +15,7 @@ export const catalogueRoutes: Routes = async (api) => {
       },
     },
     async ({ headers }, reply: FastifyReply) => {
-      const { digest, bodies } = await currentDocument();
+      const { digest, bodies } = await (await api.currentEdition()).document();
       reply.headers({
         etag: `W/"${digest}"`,
         'cache-control': 'no-cache',
@@ -60,8 +36,9 @@ export const catalogueRoutes: Routes = async (api) => {
       schema: { summary: 'A whole item', params: idParams, response: { 200: contentItemSchema } },
     },
     async ({ params, caller }) => {
-      const [row] = await contentById.execute(params);
-      return presentContent(settings.PUBLIC_URL, unlock(row, caller));
+      const { content } = await api.currentEdition();
+      const { mediaId, ...item } = unlock(content.get(params.id), caller);
+      return item;
     },
   );
 
@@ -72,8 +49,8 @@ export const catalogueRoutes: Routes = async (api) => {
       schema: { summary: 'A whole recipe', params: idParams, response: { 200: recipeSchema } },
     },
     async ({ params, caller }) => {
-      const [row] = await recipeById.execute(params);
-      return withCover(settings.PUBLIC_URL, unlock(row, caller));
+      const { recipes } = await api.currentEdition();
+      return unlock(recipes.get(params.id), caller);
     },
   );
 };

@@ -9,7 +9,12 @@ export type Queryable = Database | Transaction;
 const casing = 'snake_case';
 
 export function connect(connectionString: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A cut connection emits an error, idle or in use; with no listener it would end the process.
   const report = (err: Error) => log.warn({ err }, 'A database connection was lost');
   pool.on('error', report);

@@ -1,9 +1,6 @@
 import fastifyStatic from '@fastify/static';
-import { mediaKindOf } from '@fernhour/domain';
 import { mediaQuerySchema, signedMediaSchema } from '@fernhour/domain/schemas';
-import { eq, sql } from 'drizzle-orm';
 import type { FastifyReply, RouteShorthandOptions } from 'fastify';
-import { contentItems } from '../catalogue/tables';
 import { unlock } from '../catalogue/unlock';
 import { HttpError, notFound } from '../http/errors';
 import { idParams, type Routes } from '../http/routes';
@@ -21,7 +18,7 @@ const FILE_ROUTE = {
 } satisfies RouteShorthandOptions;
 
 export const mediaRoutes: Routes = async (api) => {
-  const { db, settings } = api.context;
+  const { settings } = api.context;
   await api.register(fastifyStatic, { serve: false });
 
   function sendMedia(reply: FastifyReply, path: string, cacheControl: string) {
@@ -31,13 +28,6 @@ export const mediaRoutes: Routes = async (api) => {
     if (!settings.MEDIA_ACCEL_PATH) reply.sendFile(path, settings.MEDIA_DIR, SEND_OPTIONS);
     else reply.header('x-accel-redirect', `${settings.MEDIA_ACCEL_PATH}/${path}`).send();
   }
-
-  const { free, published, type, mediaId, durationSec } = contentItems;
-  const mediaOf = db
-    .select({ free, published, type, mediaId, durationSec })
-    .from(contentItems)
-    .where(eq(contentItems.id, sql.placeholder('id')))
-    .prepare('media_of_content');
 
   api.get(
     '/content/:id/media',
@@ -50,10 +40,10 @@ export const mediaRoutes: Routes = async (api) => {
       },
     },
     async ({ params, query, member }) => {
-      const [row] = await mediaOf.execute(params);
-      const { mediaId: id, type, durationSec } = unlock(row, member);
+      const { content } = await api.currentEdition();
+      const { mediaId: id, mediaKind: kind, durationSec } = unlock(content.get(params.id), member);
       if (!id) throw new HttpError(404, 'no_media', 'This exercise has no recording.');
-      return signMedia(settings, { id, kind: mediaKindOf(type), durationSec }, query);
+      return signMedia(settings, { id, kind, durationSec }, query);
     },
   );
 
