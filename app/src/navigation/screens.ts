@@ -3,6 +3,7 @@ import type { RouteName, ScreenProps } from './routes';
 
 const SignInScreen = lazy(() => import('@pages/signIn/SignInScreen'));
 const CategoryScreen = lazy(() => import('@pages/category/CategoryScreen'));
+const kitchen = () => import('@pages/recipe/kitchen');
 
 export const SCREENS: { [Name in RouteName]: FunctionComponent<ScreenProps<Name>> } = {
   Welcome: lazy(() => import('@pages/welcome/WelcomeScreen')),
@@ -20,9 +21,9 @@ export const SCREENS: { [Name in RouteName]: FunctionComponent<ScreenProps<Name>
   Search: lazy(() => import('@pages/search/SearchScreen')),
   Item: lazy(() => import('@pages/item/ItemScreen')),
   Player: lazy(() => import('@pages/player/PlayerScreen')),
-  Recipe: lazy(() => import('@pages/recipe/RecipeScreen')),
-  Cook: lazy(() => import('@pages/recipe/CookScreen')),
-  ShoppingList: lazy(() => import('@pages/shopping/ShoppingListScreen')),
+  Recipe: lazy(async () => ({ default: (await kitchen()).RecipeScreen })),
+  Cook: lazy(async () => ({ default: (await kitchen()).CookScreen })),
+  ShoppingList: lazy(async () => ({ default: (await kitchen()).ShoppingListScreen })),
   Playlists: lazy(() => import('@pages/playlists/PlaylistsScreen')),
   Playlist: lazy(() => import('@pages/playlists/PlaylistScreen')),
   Favourites: lazy(() => import('@pages/favourites/FavouritesScreen')),

@@ -1,1 +1,2 @@
-export {};
+export { scaleIngredients, scaleQuantity } from './quantity';
+export * from './shopping';

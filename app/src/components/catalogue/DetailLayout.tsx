@@ -7,9 +7,8 @@ import { goBack } from '@navigation/navigate';
 import { Cover } from '../Cover';
 import { IconButton } from '../ui/button';
 import { Heading, Text } from '../ui/text';
+import { useTwoColumns } from './useColumns';
 import type { Listed } from './useListing';
-
-const TWO_COLUMNS_FROM = 700;
 
 interface DetailLayoutProps {
   item: Listed;
@@ -19,8 +18,6 @@ interface DetailLayoutProps {
   summary: ReactNode;
   children?: ReactNode;
 }
-
-export const useTwoColumns = (): boolean => useScreenInsets().contentWidth >= TWO_COLUMNS_FROM;
 
 /** An item's or recipe's page: its cover under a rounded panel on a phone, and beside it where there is room. */
 export function DetailLayout({ item, kind, summary, children }: DetailLayoutProps) {

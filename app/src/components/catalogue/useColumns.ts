@@ -10,3 +10,5 @@ export function useColumns(width: number): number {
 
 /** Cards are roomy, except that a phone squeezes two in. */
 export const useCardColumns = (): number => Math.max(useColumns(220), Math.min(2, useColumns(136)));
+
+export const useTwoColumns = (): boolean => useColumns(350) > 1;

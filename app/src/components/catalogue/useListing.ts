@@ -14,7 +14,7 @@ export type Listed = ContentSummary | RecipeSummary;
 
 function describe(item: Listed, trainer: string | undefined) {
   if ('mealType' in item) {
-    const length = formatLength(item.prepMin * 60);
+    const length = item.prepMin > 0 ? formatLength(item.prepMin * 60) : 'No prep';
     const byline = `${MEAL_LABELS[item.mealType]} · Serves ${item.servings}`;
     return { length, byline, card: { badge: length, caption: byline } };
   }

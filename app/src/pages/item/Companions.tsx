@@ -1,6 +1,6 @@
 import { companionsOf, isPlayable, type ContentSummary } from '@fernhour/domain';
 import { View } from 'react-native';
-import { useTwoColumns } from '@components/catalogue/DetailLayout';
+import { useTwoColumns } from '@components/catalogue/useColumns';
 import { ItemRow } from '@components/catalogue/ItemRow';
 import { Section } from '@components/Section';
 import { usePlay } from '@hooks/usePlay';

@@ -3,7 +3,7 @@ import { memo, useMemo } from 'react';
 import { Grid } from '@components/catalogue/Grid';
 import { ItemRow } from '@components/catalogue/ItemRow';
 import { RowsSkeleton } from '@components/catalogue/RowsSkeleton';
-import { useColumns } from '@components/catalogue/useColumns';
+import { useTwoColumns } from '@components/catalogue/useColumns';
 import { ScrollBody } from '@components/Screen';
 import { LoadFailed, StateView } from '@components/StateView';
 import { Button } from '@components/ui/button';
@@ -39,7 +39,7 @@ export const Results = memo(function Results({
   onTab,
 }: ResultsProps) {
   const status = useCatalogue((state) => state.status);
-  const columns = Math.min(2, useColumns(350));
+  const columns = useTwoColumns() ? 2 : 1;
   const found = useMemo(() => search(query), [search, query]);
   const shown = useMemo(
     () => found.filter((entry) => tab === 'all' || entry.tab === tab),

@@ -1,1 +1,79 @@
-export { default } from '../notFound/NotFoundScreen';
+import type { ShoppingEntry } from '@fernhour/domain';
+import { shoppingLines } from '@fernhour/domain/kitchen';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { SyncIndicator } from '@components/library/SyncIndicator';
+import { WhenLoaded } from '@components/library/WhenLoaded';
+import { RowGroup } from '@components/Rows';
+import { Screen, ScrollBody } from '@components/Screen';
+import { Section } from '@components/Section';
+import { StateView } from '@components/StateView';
+import { Button } from '@components/ui/button';
+import { ProgressBar } from '@components/ui/progress';
+import { useWide } from '@hooks/useWide';
+import { openSection } from '@navigation/navigate';
+import { useLibrary } from '@store/library';
+import { AddField } from './AddField';
+import { removeFromList } from './edits';
+import { LineRow } from './LineRow';
+import { Sources } from './Sources';
+
+function Lines({ entries }: { entries: ShoppingEntry[] }) {
+  const lines = useMemo(() => shoppingLines(entries), [entries]);
+  const ticked = lines.filter(({ checked }) => checked);
+  const left = lines.length - ticked.length;
+  const clearTicked = () =>
+    removeFromList(
+      ticked.flatMap((line) => line.entries),
+      'what you ticked',
+    );
+  return (
+    <Section
+      title={left > 0 ? `${left} to get` : 'All in the basket'}
+      link={ticked.length > 0 ? { label: 'Clear ticked', onPress: clearTicked } : undefined}>
+      <ProgressBar label="Ticked" value={ticked.length / lines.length} />
+      <RowGroup>
+        {lines.map((line) => (
+          <LineRow key={line.id} {...line} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ShoppingListScreen() {
+  const entries = useLibrary((state) => state.shoppingList);
+  const wide = useWide();
+  return (
+    <Screen title="Shopping list" measure="reading">
+      <WhenLoaded what="your shopping list" measure="reading">
+        <ScrollBody measure="reading">
+          <AddField />
+          {entries.length === 0 ? (
+            <StateView
+              icon="basket-outline"
+              title="Nothing to buy yet"
+              message="Add a recipe's ingredients, then tick them off in the shop, even with no signal.">
+              <Button label="Find a recipe" onPress={() => openSection('Eat')} />
+            </StateView>
+          ) : (
+            <>
+              <Lines entries={entries} />
+              <Sources entries={entries} />
+              <View className="items-center">
+                <Button
+                  size="sm"
+                  variant="danger"
+                  label="Clear the list"
+                  onPress={() => removeFromList(entries, 'everything')}
+                />
+              </View>
+              {/* Last, so that its coming and going never moves a row from under a thumb. */}
+              {!wide && <SyncIndicator />}
+            </>
+          )}
+        </ScrollBody>
+      </WhenLoaded>
+    </Screen>
+  );
+}
