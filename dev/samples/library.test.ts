@@ -111,6 +111,19 @@ test.each(RUNGS)('encodes %sp at its true height and length', async (rung) => {
   expect(await probe(clip, 'format=duration')).toBeCloseTo(CLIP_SEC, 1);
 });
 
+test('gives every item, recipe and trainer a picture of its own, in both sizes', async () => {
+  const ids = [
+    ...(await allItems()).map(({ coverId }) => coverId),
+    ...(await server.db.select().from(tables.recipes)).map(({ coverId }) => coverId),
+    ...(await server.db.select().from(tables.trainers)).map(({ photoId }) => photoId),
+  ];
+  expect(new Set(ids).size).toBe(ids.length);
+  for (const id of ids) {
+    const dir = assetDir(mediaDir(), { id: String(id), kind: 'cover' });
+    expect(await filesUnder(dir)).toEqual(['detail.webp', 'list.webp']);
+  }
+});
+
 test('keeps all its media under 25 MB', async () => {
   const files = await filesUnder(READY_MADE_DIR);
   const stats = await Promise.all(files.map((file) => stat(join(READY_MADE_DIR, file))));

@@ -1,0 +1,206 @@
+export interface Script {
+  name: string;
+  minutes: number;
+  /** Leaves out the closing bell, which would wake the listener. */
+  endsAsleep?: boolean;
+  lines: string[];
+}
+
+export const SCRIPTS: Script[] = [
+  {
+    name: 'pause',
+    minutes: 1,
+    lines: [
+      'Stop for a moment, just as you are.',
+      'Breathe in through your nose, and let it go slowly.',
+      'Let your shoulders drop. Loosen your jaw.',
+      'One more breath, with nothing to do but feel it.',
+      'That is enough. Carry on when you are ready.',
+    ],
+  },
+  {
+    name: 'senses',
+    minutes: 2,
+    lines: [
+      'Keep your eyes open, and let them rest on something near you.',
+      'Notice its colour, its edges, and where the light falls.',
+      'Now listen. Find the nearest sound, and then the farthest.',
+      'Feel whatever your hands are touching.',
+      'Take it all in together, for one slow breath.',
+      'You are here. Go gently.',
+    ],
+  },
+  {
+    name: 'settle',
+    minutes: 3,
+    lines: [
+      'Welcome. Find a position that asks little of you.',
+      'Feel the places where your body is held up.',
+      'Breathe in, and make the breath out a little longer.',
+      'Whatever you brought with you can wait beside you for now.',
+      'If your mind has wandered, come back to the next breath.',
+      'Notice how you feel, and open your eyes.',
+    ],
+  },
+  {
+    name: 'noticing',
+    minutes: 4,
+    lines: [
+      'There is nothing to fix in the next few minutes. We are only noticing.',
+      'Choose one ordinary thing, and give it your whole attention.',
+      'Meet it as if for the first time. What is really there?',
+      'Look for one detail that you missed.',
+      'When an opinion turns up, nod to it, and go back to your senses.',
+      'Take this curiosity into whatever comes next.',
+    ],
+  },
+  {
+    name: 'breath',
+    minutes: 5,
+    lines: [
+      'Welcome. Sit comfortably, and close your eyes if you like.',
+      'Find where the breath is easiest to feel. The nose, the chest, or the belly.',
+      'Stay there, and let it keep its own pace.',
+      'Count each breath out, up to five. Then start again.',
+      'Losing count is part of it. Simply begin at one.',
+      'Now let the numbers go, and rest.',
+      'Feel the room around you, and come back slowly.',
+    ],
+  },
+  {
+    name: 'kindness',
+    minutes: 7,
+    lines: [
+      'Welcome. Rest a hand somewhere that feels comforting.',
+      'Notice its warmth, and the breath moving under it.',
+      'Think of someone who is easy to care about. Wish them an easy day.',
+      'Now offer yourself the same. May I be steady. May I be at ease.',
+      'You do not have to feel anything special. Meaning it is enough.',
+      'Let the wish spread to everyone you will meet today.',
+      'Lower your hand, and open your eyes.',
+    ],
+  },
+  {
+    name: 'noting',
+    minutes: 8,
+    lines: [
+      'Welcome. Take a full breath, and let yourself arrive.',
+      'Let the breath be the place that you return to.',
+      'When something pulls you away, give it a quiet name. Planning. Remembering. Worrying.',
+      'Name it once, lightly, and come back.',
+      'If a feeling is here, find where it sits in the body, and give it room.',
+      'Notice that everything you named has already changed.',
+      'Let the names go. Move your fingers, and return.',
+    ],
+  },
+  {
+    name: 'ground',
+    minutes: 10,
+    lines: [
+      'Welcome. Put both feet on the floor, and let your back be tall and easy.',
+      'Take three slow breaths, each a little longer than the last.',
+      'Feel your weight go down, through the seat and into the ground.',
+      'You do not need to hold yourself together. You are already held.',
+      'Thoughts will come and go, like weather over a hill.',
+      'Wherever you have been, come back to your feet.',
+      'Ask yourself what matters most today, and listen.',
+      'Keep this steadiness with you as you open your eyes.',
+    ],
+  },
+  {
+    name: 'body',
+    minutes: 12,
+    lines: [
+      'Welcome. Sit or lie down, and let the body be still.',
+      'Begin with your forehead, your eyes, and your jaw.',
+      'Move down through the neck and shoulders, and along each arm.',
+      'Feel the ribs widen and settle. Let the belly be soft.',
+      'If you find a tight place, breathe beside it. It need not change.',
+      'Go on through the hips and legs, to the soles of your feet.',
+      'Now feel the whole body at once, breathing.',
+      'Stretch a little, and come back in your own time.',
+    ],
+  },
+  {
+    name: 'open',
+    minutes: 15,
+    lines: [
+      'Welcome. We have plenty of time, so settle in properly.',
+      'Follow the breath from its very start to its very end.',
+      'Now let sounds in too. They arrive without any effort from you.',
+      'Include the body, and whatever mood is here.',
+      'Let your attention be wide, like the sky. There is room for all of it.',
+      'If you are caught in a story, notice that, and widen again.',
+      'Rest here, with nothing to add.',
+      'Gather yourself gently, and open your eyes.',
+    ],
+  },
+  {
+    name: 'stillness',
+    minutes: 20,
+    lines: [
+      'Welcome. This is a long sit, and much of it will be silent.',
+      'Choose a posture that you can keep, and let the breath find its pace.',
+      'Each time you drift, return kindly.',
+      'Restlessness may visit. See if you can let it pass through.',
+      'Notice the small pause at the end of each breath.',
+      'Soften your face. Begin again.',
+      'For these last minutes, stop trying, even to meditate.',
+      'Thank yourself for staying. Move slowly as you rise.',
+    ],
+  },
+  {
+    name: 'sleep',
+    minutes: 5,
+    endsAsleep: true,
+    lines: [
+      'The day is over. Let the bed take your weight.',
+      'Breathe out, as slowly as is comfortable.',
+      'Let your eyes be heavy, and your hands be loose.',
+      'Anything unfinished will keep until morning.',
+      'There is nothing more to do. Good night.',
+    ],
+  },
+  {
+    name: 'sleep',
+    minutes: 10,
+    endsAsleep: true,
+    lines: [
+      'Get comfortable, and pull the covers close.',
+      'We will say good night to the body, a little at a time.',
+      'Your feet have finished for today. Let them go heavy.',
+      'Your legs, your hips, and your back, sinking down.',
+      'Your arms, warm and still. Your face, smooth.',
+      'Only the breath is moving now.',
+      'Rest is enough. Sleep will come by itself.',
+    ],
+  },
+  {
+    name: 'sleep',
+    minutes: 15,
+    endsAsleep: true,
+    lines: [
+      'Close your eyes, and picture a quiet path at dusk.',
+      'The air is mild. You walk slowly, with nowhere to be.',
+      'Ahead there is still water, holding the last of the light.',
+      'You find a sheltered place, and lie down under a blanket.',
+      'One star appears. After a while, another.',
+      'The water breathes against the shore. In, and out.',
+      'Everything is settling. You can settle too.',
+    ],
+  },
+  {
+    name: 'sleep',
+    minutes: 20,
+    endsAsleep: true,
+    lines: [
+      'Lie however you like. You do not need to hear the end of this.',
+      'With each breath out, sink a little further.',
+      'Count backward from one hundred, one number to a breath.',
+      'If you lose your place, choose any number, and drift on.',
+      'The numbers are growing faint, and far apart.',
+      'Warm, and heavy, and safe.',
+      'Sleep well.',
+    ],
+  },
+];

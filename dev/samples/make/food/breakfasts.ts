@@ -1,0 +1,105 @@
+import { arc, crumb, heap, one, row } from './forms';
+import * as pantry from './pantry';
+import * as fresh from './produce';
+import { alongToast, spread, twoToasts } from './servings';
+import type { Dish } from './table';
+
+export const BREAKFASTS: Record<string, Dish> = {
+  'acai-berry-bowl': [
+    'bowl',
+    fresh.strawberry,
+    pantry.smooth('#8f3a80'),
+    heap(pantry.granola, 60, 95, [10, 165]),
+    heap(pantry.chia, 90, 60, [30, -200]),
+    arc(fresh.banana, 7, 220, 130, 125),
+    row(fresh.strawberry, 5, [-70, -170], [-100, 70]),
+    heap(fresh.blueberry, 34, 112, [130, -30]),
+  ],
+  'blueberry-overnight-oats': [
+    'bowl',
+    fresh.blueberry,
+    pantry.grains('#ecdcc4'),
+    heap(pantry.chia, 130, 270),
+    heap(fresh.blueberry, 34, 135, [-80, -50]),
+    heap(pantry.almond, 12, 95, [130, 110]),
+    heap(fresh.basil, 2, 36, [70, -90]),
+  ],
+  'avocado-toast-with-egg': [
+    'board',
+    fresh.radish,
+    twoToasts(
+      spread('#9cc24e'),
+      alongToast(fresh.radish, 3),
+      row(pantry.boiledEgg, 2, [-10, -62], [10, 66], 30),
+      alongToast(fresh.chilli, 16),
+    ),
+  ],
+  'banana-oat-pancakes': [
+    'plate',
+    fresh.blueberry,
+    one(pantry.pancake, [50, 50]),
+    one(pantry.pancake, [-50, 20]),
+    one(pantry.pancake, [0, -30]),
+    pantry.honey,
+    row(fresh.banana, 5, [-110, -20], [60, -130]),
+    heap(fresh.blueberry, 10, 70, [50, 30]),
+    arc(fresh.blueberry, 4, 272, 100, 60),
+  ],
+  'weekend-shakshuka': [
+    'pan',
+    fresh.tomato,
+    pantry.smooth('#cf3d20', 312),
+    heap(crumb('#e75c2e', 22), 60, 285),
+    heap(fresh.pepper, 12, 260),
+    arc(pantry.bakedEgg, 4, 160, 20),
+    heap(pantry.cheese, 20, 280),
+    heap(fresh.herb, 40, 280),
+  ],
+  'apple-cinnamon-porridge': [
+    'bowl',
+    pantry.walnut,
+    pantry.grains('#e9d2a8'),
+    pantry.honey,
+    row(fresh.apple, 7, [-130, -130], [-70, 150], -15),
+    heap(pantry.walnut, 9, 100, [140, 0]),
+    heap(crumb('#9c5a2b', 3), 130, 200),
+  ],
+  'spinach-and-feta-frittata': [
+    'pan',
+    fresh.spinach,
+    pantry.flatbread(316, '#e5a83e'),
+    pantry.smooth('#f9d668', 280),
+    heap(fresh.spinach, 18, 245),
+    heap(fresh.tomato, 13, 250),
+    heap(pantry.cheese, 34, 265),
+  ],
+  'mango-chia-pudding': [
+    'bowl',
+    fresh.kiwi,
+    pantry.smooth('#f1e9dc'),
+    heap(pantry.chia, 520, 282),
+    arc(fresh.kiwi, 5, 200, -50, 140),
+    heap(fresh.mango, 28, 135, [-80, -10]),
+    heap(pantry.cheese, 10, 130, [30, 40]),
+  ],
+  'strawberry-yogurt-crunch': [
+    'bowl',
+    fresh.strawberry,
+    pantry.smooth('#f9cdd0'),
+    pantry.cream,
+    heap(pantry.granola, 80, 115, [100, 90]),
+    arc(fresh.strawberry, 8, 215, 110, 200),
+    arc(fresh.strawberry, 4, 115, 130, 190),
+    heap(fresh.basil, 3, 40),
+  ],
+  'garlic-mushrooms-on-toast': [
+    'plate',
+    fresh.mushroom,
+    twoToasts(
+      spread('#fff8ea'),
+      alongToast(fresh.spinach, 4),
+      alongToast(fresh.mushroom, 6),
+      alongToast(fresh.herb, 6),
+    ),
+  ],
+};
