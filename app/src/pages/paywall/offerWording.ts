@@ -18,7 +18,11 @@ export const trialText = ({ count, unit }: TrialLength): string => `${countOf(co
 export function savingText(offer: PlanOffer, offers: PlanOffer[]): string | undefined {
   const saving = savingOf(offer, offers);
   if (!saving) return undefined;
-  const money = new Intl.NumberFormat(undefined, { style: 'currency', currency: saving.currency });
+  const money = new Intl.NumberFormat(undefined, {
+    style: 'currency',
+    currency: saving.currency,
+    currencyDisplay: 'narrowSymbol',
+  });
   return `Save ${money.format(saving.perMonth)} a month`;
 }
 
