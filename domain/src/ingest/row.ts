@@ -1,4 +1,4 @@
-import { CellError, tidy } from './cells/text';
+import { CellError, refuseFailedFormula, tidy } from './cells/text';
 import type { Column, Links, SheetFormat } from './formats/format';
 import type { DateOrder, Remark } from './report';
 import type { Table, TableRow } from './table';
@@ -63,6 +63,7 @@ export class RowReader<Fields> {
     const header = headers.get(column.name) ?? column.name;
     const warn = (message: string) => this.warnings.push(this.remark(column.name, message));
     try {
+      refuseFailedFormula(cell);
       return column.read(cell, { ...links, draft, header, dateOrder, warn });
     } catch (error) {
       if (!(error instanceof CellError)) throw error;

@@ -104,6 +104,17 @@ async function doctored(change) {
   );
 }
 
+test('a failed formula is an error, not text or an empty cell', async () => {
+  const excel = doctored((xml) =>
+    xml.replace(/<c r="E3".*?<\/c>/, '<c r="E3" t="e"><v>#REF!</v></c>'),
+  );
+  for (const sheet of [excel, CLEAN.replace('Mat, Band', '#REF!')]) {
+    expect((await reading(sheet)).errors).toEqual([
+      { row: 3, column: 'equipment', message: expect.stringContaining('#REF!') },
+    ]);
+  }
+});
+
 test.each([
   ['in a Windows code page', () => Buffer.from(CLEAN, 'latin1'), /not UTF-8/],
   ['in UTF-16', () => Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /not UTF-8/],

@@ -1,6 +1,6 @@
 import { formatClock, LIMITS } from '@fernhour/domain';
 import { formatBytes, SHEET_LIMITS, SheetError, type Grid } from '@fernhour/domain/ingest';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import writeWorkbook from 'write-excel-file/node';
 
@@ -14,26 +14,38 @@ export interface Tab {
 // memory. This finds a filled cell past column AZ or row 99,999, or a row past any real sheet's end.
 const DISTANT_CELL = /\sr=["'](?:(?:[B-Z][A-Z]\d|[A-Z]{3}|[A-Z]+\d{6})[^<>/]{0,200}>|\d{8})/;
 
+const FAILED_FORMULA = /(<(?:\w+:)?c\s[^<>]{0,200}?\bt=)"e"/g;
+
 /** Excel counts days from here, so a cell with a time and no date lies just after it. */
 const DAY_ZERO_MS = Date.UTC(1899, 11, 30);
 const FIRST_REAL_YEAR = 1901;
 
-function refuseIfOversized(bytes: Uint8Array): void {
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   let unpacked = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({ name, originalSize, size }) {
       unpacked += Math.max(originalSize, size);
-      if (unpacked <= SHEET_LIMITS.unpackedBytes) return name.endsWith('.xml');
+      if (unpacked <= SHEET_LIMITS.unpackedBytes) return /\.(xml|rels)$/.test(name);
       throw new SheetError(
         `This workbook unpacks to more than ${formatBytes(SHEET_LIMITS.unpackedBytes)}. Copy the rows into a new one.`,
       );
     },
   });
-  if (Object.values(parts).some((part) => DISTANT_CELL.test(strFromU8(part)))) {
-    throw new SheetError(
-      'This workbook has cells past column AZ or row 99,999. Copy the rows into a new one.',
-    );
-  }
+}
+
+/** The workbook as the reader can safely be given it. */
+function vet(bytes: Uint8Array): ArrayBuffer {
+  const parts = Object.entries(unpack(bytes)).map(([name, part]) => {
+    const xml = strFromU8(part);
+    if (DISTANT_CELL.test(xml)) {
+      throw new SheetError(
+        'This workbook has cells past column AZ or row 99,999. Copy the rows into a new one.',
+      );
+    }
+    // The reader takes a failed formula for an empty cell, which would clear its field.
+    return [name, strToU8(xml.replace(FAILED_FORMULA, '$1"str"'))];
+  });
+  return zipSync(Object.fromEntries(parts), { level: 0 }).buffer;
 }
 
 function readTab(name: string, rows: unknown[][]): Tab {
@@ -58,8 +70,7 @@ function readTab(name: string, rows: unknown[][]): Tab {
 
 export async function readXlsx(bytes: Uint8Array): Promise<Tab[]> {
   try {
-    refuseIfOversized(bytes);
-    const tabs = await readWorkbook(new Uint8Array(bytes).buffer);
+    const tabs = await readWorkbook(vet(bytes));
     return tabs.map(({ sheet, data }) => readTab(sheet, data));
   } catch (error) {
     if (error instanceof SheetError) throw error;

@@ -34,6 +34,11 @@ export const guardFormula = (text: string): string => (FORMULA.test(text) ? `'${
 export const unguardFormula = (cell: string): string =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
+export function refuseFailedFormula(cell: string): void {
+  if (/^#(N\/A|[A-Z/0]+[!?])$/.test(cell))
+    throw new CellError(`A formula gives ${cell} here. Fix it, or type the value`);
+}
+
 /** Empty, or one of the things that people write to say so. */
 export const isNothing = (cell: string): boolean => /^(|none|null|n\/?a|[-–—]+)$/i.test(cell);
 
