@@ -41,6 +41,6 @@ export const searchIdeas = ({ content, recipes }: Published): string[] => [
   ...new Set([
     ...matched('topic', categoryList('meditate', content)).slice(0, 3),
     ...matched('kind', categoryList('move', content)).slice(0, 2),
-    ...matched('meal', { items: recipes, facets: RECIPE_FACETS }).slice(0, 2),
+    ...matched('meal', { items: recipes, facets: RECIPE_FACETS }).slice(0, 1),
   ]),
 ];

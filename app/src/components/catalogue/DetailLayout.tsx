@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenInsets } from '@hooks/useScreenInsets';
+import { useTheme } from '@hooks/useTheme';
 import { goBack } from '@navigation/navigate';
 import { Cover } from '../Cover';
 import { IconButton } from '../ui/button';
 import { Heading, Text } from '../ui/text';
 import { useTwoColumns } from './useColumns';
 import type { Listed } from './useListing';
+
+/** The bar that holds Back, and the part of the panel that overlaps the cover. */
+const COVERED_HEIGHT = 84;
 
 interface DetailLayoutProps {
   item: Listed;
@@ -23,7 +27,9 @@ interface DetailLayoutProps {
 export function DetailLayout({ item, kind, summary, children }: DetailLayoutProps) {
   const navigation = useNavigation();
   const twoColumns = useTwoColumns();
-  const { height } = useWindowDimensions();
+  const coverHeight = Math.round(useWindowDimensions().height * 0.37);
+  const [pastCover, setPastCover] = useState(false);
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { side, bottom } = useScreenInsets();
 
@@ -47,12 +53,30 @@ export function DetailLayout({ item, kind, summary, children }: DetailLayoutProp
   return (
     <View className="flex-1" style={{ marginTop: top }}>
       {!twoColumns && (
-        <View className="absolute top-3 z-10" style={{ left: side - 8 }}>
+        <View
+          className={`absolute top-0 left-0 z-10 flex-row items-center gap-3 py-2 ${pastCover ? 'right-0' : ''}`}
+          style={{
+            paddingHorizontal: side - 10,
+            backgroundColor: pastCover ? colors.page : undefined,
+          }}>
           {back}
+          {pastCover && (
+            <Text
+              aria-hidden
+              size="lg"
+              weight="bold"
+              numberOfLines={1}
+              className="mr-14 flex-1 text-center">
+              {item.title}
+            </Text>
+          )}
         </View>
       )}
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPastCover(nativeEvent.contentOffset.y > coverHeight - COVERED_HEIGHT)
+        }
         contentContainerStyle={{ gap: 24, paddingHorizontal: side, paddingBottom: bottom }}>
         {twoColumns ? (
           <View className="gap-4 pt-7 pb-2">
@@ -68,10 +92,7 @@ export function DetailLayout({ item, kind, summary, children }: DetailLayoutProp
           </View>
         ) : (
           <View>
-            <Cover
-              url={item.coverUrl}
-              style={{ height: Math.round(height * 0.37), marginHorizontal: -side }}
-            />
+            <Cover url={item.coverUrl} style={{ height: coverHeight, marginHorizontal: -side }} />
             <View className="-mt-6 h-7 rounded-t-2xl bg-page" style={{ marginHorizontal: -side }} />
             {intro}
           </View>

@@ -2,13 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { openListed } from '@navigation/gates';
 import { Cover } from '../Cover';
-import { Icon } from '../ui/icon';
+import { Caption } from '../library/Caption';
+import { Badge } from '../ui/badge';
 import { Pressable } from '../ui/pressable';
-import { Text } from '../ui/text';
 import { useListing, type Listed } from './useListing';
 
 interface ItemRowProps {
   item: Listed;
+  /** The second line, in place of the length and byline. */
+  detail?: string;
   /** Opens the item unless given. */
   onPress?: () => void;
   /** Controls of their own, beside the pressable part. */
@@ -16,7 +18,7 @@ interface ItemRowProps {
 }
 
 /** A thumbnail beside a title, for lists. */
-export const ItemRow = memo(function ItemRow({ item, onPress, trailing }: ItemRowProps) {
+export const ItemRow = memo(function ItemRow({ item, detail, onPress, trailing }: ItemRowProps) {
   const { length, byline, locked, spoken } = useListing(item);
   return (
     <View className="flex-row items-center rounded-xl bg-card pr-1.5 shadow-sm">
@@ -24,16 +26,10 @@ export const ItemRow = memo(function ItemRow({ item, onPress, trailing }: ItemRo
         aria-label={spoken}
         className="flex-1 flex-row items-center gap-3 rounded-xl p-2"
         onPress={onPress ?? (() => openListed(item))}>
-        <Cover url={item.thumbUrl} className="size-16 rounded-md" />
-        <View className="flex-1 gap-0.5">
-          <Text weight="bold" numberOfLines={2}>
-            {item.title}
-          </Text>
-          <Text size="sm" tone="muted" numberOfLines={1}>
-            {length} · {byline}
-          </Text>
-        </View>
-        {locked && <Icon name="lock-closed" size={16} color="muted" />}
+        <Cover url={item.thumbUrl} className="size-16 items-end rounded-md p-1">
+          {locked && <Badge icon="lock-closed" />}
+        </Cover>
+        <Caption title={item.title} detail={detail ?? `${length} · ${byline}`} />
       </Pressable>
       {trailing}
     </View>

@@ -18,7 +18,7 @@ export function AddToListButton({ recipe, factor }: { recipe: Recipe; factor: nu
     if (!requireMember(recipe)) return;
     if (!addToList(scaleIngredients(recipe.ingredients, factor), recipe.id)) return;
     haptics.success();
-    toast(`Added ${countOf(recipe.ingredients.length, 'ingredient')}`);
+    if (listed) toast(`Added ${countOf(recipe.ingredients.length, 'ingredient')} again`);
   }
 
   return (

@@ -3,15 +3,15 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useColumns } from '@components/catalogue/useColumns';
 import { Cover } from '@components/Cover';
-import { RowGroup } from '@components/Rows';
+import { Row, RowGroup } from '@components/Rows';
 import { ScrollBody } from '@components/Screen';
 import { Section } from '@components/Section';
 import { Button } from '@components/ui/button';
 import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
+import { go } from '@navigation/navigate';
 import { useCatalogue } from '@store/catalogue';
 import { PAGE_INDEX } from './pageIndex';
-import { PageRow } from './PageRow';
 
 const TRAINERS_SHOWN = 12;
 const SHORTCUTS = PAGE_INDEX.filter(({ key }) =>
@@ -26,7 +26,7 @@ export function Ideas({ onPick }: { onPick: (query: string) => void }) {
     const ids = new Set(content.map((item) => item.trainerId));
     return trainers.filter(({ id }) => ids.has(id)).slice(0, TRAINERS_SHOWN);
   }, [content, trainers]);
-  const columns = Math.min(8, useColumns(86));
+  const columns = Math.min(8, useColumns(110));
 
   return (
     <ScrollBody>
@@ -54,7 +54,7 @@ export function Ideas({ onPick }: { onPick: (query: string) => void }) {
                 className="items-center gap-2 rounded-md"
                 style={{ width: `${99.9 / columns}%` }}
                 onPress={() => onPick(name)}>
-                <Cover url={photoUrl} className="size-17 rounded-full" />
+                <Cover url={photoUrl} className="size-20 rounded-full" />
                 <Text size="xs" weight="semibold" numberOfLines={2} className="text-center">
                   {name.replace(' ', '\n')}
                 </Text>
@@ -65,8 +65,8 @@ export function Ideas({ onPick }: { onPick: (query: string) => void }) {
       )}
       <Section title="Go straight to">
         <RowGroup>
-          {SHORTCUTS.map((page) => (
-            <PageRow key={page.key} page={page} />
+          {SHORTCUTS.map(({ key, icon, title, hint, route }) => (
+            <Row key={key} icon={icon} title={title} subtitle={hint} onPress={() => go(route)} />
           ))}
         </RowGroup>
       </Section>

@@ -4,22 +4,29 @@ import { Grid } from '@components/catalogue/Grid';
 import { ItemRow } from '@components/catalogue/ItemRow';
 import { RowsSkeleton } from '@components/catalogue/RowsSkeleton';
 import { useTwoColumns } from '@components/catalogue/useColumns';
+import { Caption } from '@components/library/Caption';
 import { ScrollBody } from '@components/Screen';
 import { LoadFailed, StateView } from '@components/StateView';
 import { Button } from '@components/ui/button';
-import { Card } from '@components/ui/card';
+import { Icon, IconDisc } from '@components/ui/icon';
+import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
+import { go } from '@navigation/navigate';
 import { refreshCatalogue, useCatalogue } from '@store/catalogue';
 import type { Entry, Tab } from './entries';
-import { PageRow } from './PageRow';
 import type { Search } from './searchIndex';
 
 function Result({ item: { target } }: { item: Entry }) {
   if (!('route' in target)) return <ItemRow item={target} />;
   return (
-    <Card className="min-h-20 grow justify-center py-0 pl-5">
-      <PageRow page={target} />
-    </Card>
+    <Pressable
+      aria-label={`${target.title}, ${target.hint}`}
+      className="flex-row items-center gap-3 rounded-xl bg-card p-2 pr-4 shadow-sm"
+      onPress={() => go(target.route)}>
+      <IconDisc square size={64} name={target.icon} />
+      <Caption title={target.title} detail={target.hint} />
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Pressable>
   );
 }
 
@@ -50,6 +57,7 @@ export const Results = memo(function Results({
     const count = (
       <Text aria-live="polite" size="sm" tone="muted" className="py-2">
         {countOf(shown.length, 'result')}
+        {tab !== 'all' && ` under ${capitalise(tab)}`}
       </Text>
     );
     return (

@@ -79,7 +79,9 @@ export default function SearchScreen(props: ScreenProps<'Search'>) {
         ))}
       </ChipRow>
       {query === '' && tab === 'all' ? (
-        <Ideas onPick={setText} />
+        <View className="flex-1 pt-3">
+          <Ideas onPick={setText} />
+        </View>
       ) : (
         <Results {...index} query={query} tab={tab} onTab={setTab} />
       )}

@@ -1,4 +1,4 @@
-import type { ShoppingEntry } from '@fernhour/domain';
+import { countOf, type ShoppingEntry } from '@fernhour/domain';
 import { ItemRow } from '@components/catalogue/ItemRow';
 import { Section } from '@components/Section';
 import { IconButton } from '@components/ui/button';
@@ -19,6 +19,7 @@ export function Sources({ entries }: { entries: ShoppingEntry[] }) {
           <ItemRow
             key={recipe.id}
             item={recipe}
+            detail={countOf(own.length, 'ingredient')}
             trailing={
               <IconButton
                 icon="trash-outline"
