@@ -3,7 +3,15 @@ import { reportCrash } from '@helper/crashReports';
 import { Screen } from './Screen';
 import { LoadFailed } from './StateView';
 
-/** Keeps a screen that throws, or whose code cannot be fetched, from taking the app down with it. */
+export function ScreenFailed({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Screen title="Fernhour">
+      <LoadFailed what="this screen" onRetry={onRetry} />
+    </Screen>
+  );
+}
+
+/** Keeps a screen that throws from taking the app down with it. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   override state = { crashed: false };
 
@@ -15,10 +23,6 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   override render() {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <Screen title="Fernhour">
-        <LoadFailed what="this screen" onRetry={() => this.setState({ crashed: false })} />
-      </Screen>
-    );
+    return <ScreenFailed onRetry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer } from '@components/player/MiniPlayer';
 import { BarHeightContext } from '@hooks/useScreenInsets';
-import { useFullScreen } from './navigate';
+import { useCurrentScreen } from './navigate';
+import { ROUTES } from './routes';
 
 const INSET = 12;
 
@@ -11,7 +12,7 @@ const INSET = 12;
 export function BarDock({ children }: { children: ReactNode }) {
   const [height, setHeight] = useState(0);
   const bottom = useSafeAreaInsets().bottom + INSET;
-  const fullScreen = useFullScreen();
+  const { fullScreen } = ROUTES[useCurrentScreen()];
   return (
     <View className="flex-1">
       <BarHeightContext value={height > 0 ? height + bottom : 0}>{children}</BarHeightContext>

@@ -10,7 +10,7 @@ import { Text } from '@components/ui/text';
 import { useSubscribed } from '@hooks/useSubscribed';
 import { useAccount } from '@store/account';
 import { MENU_ENTRIES, menuEntry, type MenuEntry } from './menuEntries';
-import { closeMenu, go, openSection, useTrail } from './navigate';
+import { afterClosingMenu, go, openSection, useTrail } from './navigate';
 import { ROUTES } from './routes';
 
 function Entry({ name, icons, active }: MenuEntry & { active: boolean }) {
@@ -18,7 +18,7 @@ function Entry({ name, icons, active }: MenuEntry & { active: boolean }) {
     // A browser opens a link in a new tab when a modifier key is held.
     if ('metaKey' in event && (event.metaKey || event.ctrlKey || event.shiftKey)) return;
     event.preventDefault();
-    openSection(name);
+    afterClosingMenu(() => openSection(name));
   };
   const anchor = { href: `/${ROUTES[name].path}`, 'aria-current': active ? 'page' : undefined };
   return (
@@ -36,10 +36,7 @@ function Entry({ name, icons, active }: MenuEntry & { active: boolean }) {
   );
 }
 
-function leaveFor(name: 'SignUp' | 'SignIn' | 'Paywall') {
-  closeMenu();
-  go(name);
-}
+const leaveFor = (name: 'SignUp' | 'SignIn' | 'Paywall') => afterClosingMenu(() => go(name));
 
 export function Menu() {
   const { top, bottom } = useSafeAreaInsets();

@@ -1,17 +1,19 @@
 import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { DRAWER_WIDTH } from '@constants/layout';
 import { hideSplash } from '@helper/splash';
 import { useTheme } from '@hooks/useTheme';
 import { useWide } from '@hooks/useWide';
 import { BarDock } from './BarDock';
+import { preloadScreens } from './lazyScreen';
 import { linking } from './linking';
 import { Menu } from './Menu';
 import { menuEntry } from './menuEntries';
-import { navigationRef, useFullScreen, useTrail } from './navigate';
+import { navigationRef, useCurrentScreen } from './navigate';
 import { Pages } from './Pages';
+import { ROUTES } from './routes';
 
 const Drawer = createDrawerNavigator();
 
@@ -35,12 +37,16 @@ function DrawerContent({ permanent }: { permanent: boolean }) {
   );
 }
 
+function onReady() {
+  hideSplash();
+  if (Platform.OS === 'web') void preloadScreens();
+}
+
 export function Navigation() {
   const { scheme, colors } = useTheme();
-  const fullScreen = useFullScreen();
+  const current = useCurrentScreen();
+  const { fullScreen, title } = ROUTES[current];
   const permanent = useWide() && !fullScreen;
-  // Elsewhere a swipe from the edge means Back.
-  const onMenuEntry = useTrail(({ names }) => names.slice(-1).some(menuEntry));
 
   const theme = useMemo(
     () => ({
@@ -63,9 +69,9 @@ export function Navigation() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      onReady={hideSplash}
+      onReady={onReady}
       documentTitle={{
-        formatter: (options) => (options?.title ? `${options.title} · Fernhour` : 'Fernhour'),
+        formatter: () => `${title} · Fernhour`,
       }}>
       <Drawer.Navigator
         drawerContent={() => !fullScreen && <DrawerContent permanent={permanent} />}
@@ -73,7 +79,8 @@ export function Navigation() {
           headerShown: false,
           drawerType: permanent ? 'permanent' : 'front',
           drawerStyle: { width: permanent ? DRAWER_WIDTH : 280 },
-          swipeEnabled: onMenuEntry,
+          // Elsewhere a swipe from the edge means Back.
+          swipeEnabled: menuEntry(current) !== undefined,
           overlayAccessibilityLabel: 'Close menu',
         }}>
         <Drawer.Screen name="Pages" component={DockedPages} />

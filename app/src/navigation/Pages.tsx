@@ -20,13 +20,14 @@ import { SCREENS } from './screens';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const SIGNED_OUT: RouteName[] = ['Welcome', 'SignUp', 'SignIn'];
-const SHARED = ROUTE_NAMES.filter((name) => !SIGNED_OUT.includes(name) && name !== 'Onboarding');
+const OTHERS = ROUTE_NAMES.filter((name) => ![...SIGNED_OUT, 'Onboarding', 'Home'].includes(name));
 
-const STAGES = {
-  visitor: { first: 'Welcome', names: [...SIGNED_OUT, ...SHARED] },
-  newcomer: { first: 'Onboarding', names: ['Onboarding'] },
-  member: { first: 'Home', names: SHARED },
-} as const;
+/** Each stage starts on its first screen. */
+const STAGES: Record<'visitor' | 'newcomer' | 'member', RouteName[]> = {
+  visitor: [...SIGNED_OUT, 'Home', ...OTHERS],
+  newcomer: ['Onboarding'],
+  member: ['Home', ...OTHERS],
+};
 
 const PRESENTATIONS: Partial<Record<RouteName, NativeStackNavigationOptions>> = {
   Paywall: { animation: 'slide_from_bottom' },
@@ -56,13 +57,12 @@ export const Pages = memo(function Pages() {
 
   return (
     <Stack.Navigator
-      initialRouteName={STAGES[stage].first}
       screenOptions={{ headerShown: false }}
       layout={({ state, children }) => <Trail routes={state.routes}>{children}</Trail>}
       screenLayout={({ route, children }) => <ScreenFrame route={route}>{children}</ScreenFrame>}>
       {/* A new key closes every screen of the account that left. */}
       <Stack.Group navigationKey={String(signOuts)}>
-        {STAGES[stage].names.map((name) => (
+        {STAGES[stage].map((name) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { Suspense, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { CrashBoundary } from '@components/CrashBoundary';
-import { Spinner } from '@components/ui/spinner';
 import { FullScreenContext } from '@hooks/useScreenInsets';
 import { useAccount } from '@store/account';
 import { Invitation } from './Invitation';
@@ -11,13 +10,7 @@ import { ROUTES, type RouteName } from './routes';
 // A browser's history has no end, so only the latest screens in it stay mounted.
 const KEPT_SCREENS = Platform.OS === 'web' ? 5 : Infinity;
 
-const loading = (
-  <View className="flex-1 items-center justify-center">
-    <Spinner size="large" />
-  </View>
-);
-
-/** What every screen gets: lazy loading, a safety net, the members-only gate and keyboard focus. */
+/** What every screen gets: a safety net, the members-only gate and keyboard focus. */
 export function ScreenFrame({
   route,
   children,
@@ -45,11 +38,7 @@ export function ScreenFrame({
     <View ref={page} role="main" tabIndex={-1} className="flex-1">
       <FullScreenContext value={fullScreen}>
         <CrashBoundary>
-          {invitation && !member ? (
-            <Invitation name={route.name} message={invitation} />
-          ) : (
-            <Suspense fallback={loading}>{children}</Suspense>
-          )}
+          {invitation && !member ? <Invitation name={route.name} message={invitation} /> : children}
         </CrashBoundary>
       </FullScreenContext>
     </View>

@@ -1,13 +1,16 @@
+import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import {
   CommonActions,
   createNavigationContainerRef,
   DrawerActions,
   StackActions,
+  type DrawerNavigationState,
   type NavigatorScreenParams,
+  type ParamListBase,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
-import { ROUTES, type RouteName, type RouteParams } from './routes';
+import type { RouteName, RouteParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef<{
   Pages: NavigatorScreenParams<RouteParams>;
@@ -16,8 +19,7 @@ export const navigationRef = createNavigationContainerRef<{
 /** The names of the open screens, the visible one last. */
 export const useTrail = create<{ names: RouteName[] }>(() => ({ names: [] }));
 
-export const useFullScreen = (): boolean =>
-  useTrail(({ names }) => ROUTES[names.at(-1) ?? 'Welcome'].fullScreen ?? false);
+export const useCurrentScreen = (): RouteName => useTrail(({ names }) => names.at(-1) ?? 'Welcome');
 
 type ParamsOf<Name extends RouteName> = undefined extends RouteParams[Name]
   ? [params?: RouteParams[Name]]
@@ -45,7 +47,6 @@ export function go<Name extends RouteName>(name: Name, ...[params]: ParamsOf<Nam
 /** Opens a drawer entry. Back then leads Home on a phone, and to the page before in a browser. */
 export function openSection<Name extends RouteName>(name: Name, ...rest: ParamsOf<Name>): void {
   whenReady(() => {
-    closeMenu();
     if (Platform.OS === 'web') return go(name, ...rest);
     navigationRef.dispatch((state) => {
       const home = { name: 'Home', key: state.routes.find((route) => route.name === 'Home')?.key };
@@ -66,4 +67,13 @@ export function goBack(): void {
 
 export const openMenu = (): void => navigationRef.dispatch(DrawerActions.openDrawer());
 
-export const closeMenu = (): void => navigationRef.dispatch(DrawerActions.closeDrawer());
+/** An open drawer is an entry in the browser's history, which must be gone before the next is added. */
+export function afterClosingMenu(move: () => void): void {
+  const drawer = navigationRef.getRootState() as DrawerNavigationState<ParamListBase>;
+  if (getDrawerStatusFromState(drawer) === 'closed') return move();
+  const stop = navigationRef.addListener('state', () => {
+    stop();
+    setTimeout(move);
+  });
+  navigationRef.dispatch(DrawerActions.closeDrawer());
+}
