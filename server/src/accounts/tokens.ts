@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { isSubscribed, type Role } from '@fernhour/domain';
 import { eq, sql } from 'drizzle-orm';
 import { entitlements } from '../billing/tables';
-import { batched } from '../db/batch';
+import { BATCH, batchedLookUp, placeInBatch } from '../db/batch';
 import type { Database, Queryable } from '../db/connect';
 import { tokens, users } from './tables';
 
@@ -26,7 +26,6 @@ export async function issueToken(db: Queryable, userId: string): Promise<string>
 export function memberFinder(db: Database): (token: string) => Promise<Member | null> {
   const holder = db
     .select({
-      tokenHash: tokens.hash,
       id: users.id,
       role: users.role,
       timezone: users.timezone,
@@ -36,24 +35,22 @@ export function memberFinder(db: Database): (token: string) => Promise<Member | 
     .from(tokens)
     .innerJoin(users, eq(users.id, tokens.userId))
     .innerJoin(entitlements, eq(entitlements.userId, tokens.userId))
-    .where(eq(tokens.hash, sql`asked`))
+    .where(eq(tokens.hash, sql`asked->>'tokenHash'`))
     // The limit holds the planner to index look-ups, however small the tables are.
     .limit(1)
     .as('holder');
-  const { tokenHash, id, role, timezone, status, expiresAt } = holder;
-  const query = db
-    .select({ tokenHash, id, role, timezone, status, expiresAt })
-    .from(sql`json_array_elements_text(${sql.placeholder('hashes')}) as asked`)
-    .crossJoinLateral(holder)
-    .prepare('members_by_token');
-  const holders = batched(async (hashes: string[]) => {
-    const rows = await query.execute({ hashes: JSON.stringify(hashes) });
-    return new Map(rows.map((row) => [row.tokenHash, row]));
-  });
+  const { id, role, timezone, status, expiresAt } = holder;
+  const findHolder = batchedLookUp(
+    db
+      .select({ placeInBatch, id, role, timezone, status, expiresAt })
+      .from(BATCH)
+      .crossJoinLateral(holder)
+      .prepare('members_by_token'),
+  );
 
   return async (token) => {
     const tokenHash = hashOf(token);
-    const row = (await holders(tokenHash)).get(tokenHash);
+    const row = await findHolder({ tokenHash });
     if (!row) return null;
     const standing = { status: row.status, expiresAt: row.expiresAt?.toISOString() ?? null };
     return {

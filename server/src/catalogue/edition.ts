@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Catalogue } from '@fernhour/domain';
 import type { Context } from '../context';
-import { batched } from '../db/batch';
+import { oncePerTurn } from '../db/batch';
 import { readTogether } from '../db/connect';
 import { compress } from '../http/compress';
 import { readPublished } from './published';
@@ -54,7 +54,7 @@ declare module 'fastify' {
  */
 export function editionKeeper(context: Context): () => Promise<Edition> {
   const query = context.db.select().from(catalogueRevision).prepare('catalogue_revision');
-  const latestRevision = batched(async () => (await query.execute())[0]?.revision);
+  const latestRevision = oncePerTurn(async () => (await query.execute())[0]?.revision);
   let kept: Edition | undefined;
   let reading: Promise<Edition> | undefined;
 
@@ -64,7 +64,7 @@ export function editionKeeper(context: Context): () => Promise<Edition> {
       .finally(() => (reading = undefined)));
 
   return async () => {
-    const revision = await latestRevision(null);
+    const revision = await latestRevision();
     // A reading in progress may have begun before the change; the one after it cannot have.
     if (reading) await reading;
     return kept && kept.revision === revision ? kept : reread();

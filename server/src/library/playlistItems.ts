@@ -4,6 +4,7 @@ import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { appliedWrites } from '../accounts/tables';
 import { idempotencyKey, mustExist } from '../accounts/writes';
+import { BATCH, batchedLookUp, placeInBatch } from '../db/batch';
 import type { Database } from '../db/connect';
 import { refusal } from '../http/errors';
 import { idParams, noContent, type Routes } from '../http/routes';
@@ -13,18 +14,49 @@ import { playlistItems, playlists } from './tables';
 type ItemRequest = FastifyRequest<{ Params: { id: string; contentId: string } }>;
 
 const given = sql.placeholder;
-const thePlaylist = and(eq(playlists.userId, given('userId')), eq(playlists.id, given('id')));
-const applied = sql<boolean>`exists (
-  select from applied_writes where user_id = ${given('userId')} and key = ${given('key')})`;
+const asked = (field: string) => sql.raw(`(asked->>'${field}')::uuid`);
+
+type Entry = typeof given | typeof asked;
+
+const thePlaylist = (entry: Entry) =>
+  and(eq(playlists.userId, entry('userId')), eq(playlists.id, entry('id')));
+
+const applied = (entry: Entry) => sql<boolean>`exists (
+  select from applied_writes where user_id = ${entry('userId')} and key = ${entry('key')})`;
+
+function playlistReader(db: Database) {
+  const found = db
+    .select({
+      revision: playlists.revision,
+      order: itemOrder.as('item_order'),
+      applied: applied(asked).as('applied'),
+      published: sql<boolean | null>`(
+        select published from content_items as item where item.id = ${asked('contentId')})`.as(
+        'published',
+      ),
+    })
+    .from(playlists)
+    .where(thePlaylist(asked))
+    .limit(1)
+    .as('found');
+  const { revision, order, published } = found;
+  return batchedLookUp(
+    db
+      .select({ placeInBatch, revision, order, published, applied: found.applied })
+      .from(BATCH)
+      .crossJoinLateral(found)
+      .prepare('playlist_orders'),
+  );
+}
 
 /** These are the busiest writes, so each is one statement where `writeOnce` would take six. */
-function prepareQueries(db: Database) {
+function prepareWrites(db: Database) {
   /** Starts a statement that revises the playlist, and records the write's key, on a condition. */
   const revisingIf = (condition: SQL) => {
     const revise = db
       .update(playlists)
       .set({ revision: sql`revision + 1`, updatedAt: sql`now()` })
-      .where(and(thePlaylist, condition))
+      .where(and(thePlaylist(given), condition))
       .returning({ userId: playlists.userId, id: playlists.id });
     const record = db
       .insert(appliedWrites)
@@ -36,18 +68,6 @@ function prepareQueries(db: Database) {
   };
 
   return {
-    read: db
-      .select({
-        revision: playlists.revision,
-        order: itemOrder,
-        applied,
-        published: sql<boolean | null>`(
-          select published from content_items as item where item.id = ${given('contentId')})`,
-      })
-      .from(playlists)
-      .where(thePlaylist)
-      .prepare('playlist_order'),
-
     /** Stores the item's place and any that it shifts, unless the playlist has changed since `read`. */
     write: revisingIf(eq(playlists.revision, given('revision')))
       .insert(playlistItems)
@@ -65,7 +85,7 @@ function prepareQueries(db: Database) {
       .prepare('playlist_place'),
 
     // Asking for the revised playlist locks it before its item, as `write` does.
-    remove: revisingIf(not(applied))
+    remove: revisingIf(not(applied(given)))
       .delete(playlistItems)
       .where(
         sql`(user_id, playlist_id) = (select * from revised) and content_id = ${given('contentId')}`,
@@ -81,13 +101,14 @@ const entryOf = (request: ItemRequest) => ({
 });
 
 export const playlistItemRoutes: Routes = async (api) => {
-  const { read, write, remove } = prepareQueries(api.context.db);
+  const read = playlistReader(api.context.db);
+  const { write, remove } = prepareWrites(api.context.db);
   const params = idParams.extend({ contentId: idSchema });
 
   /** False when another edit got in first. No lock is held, and some edit always succeeds. */
   async function tryPlacing(request: ItemRequest, after?: string | null) {
     const entry = entryOf(request);
-    const [playlist] = await read.execute(entry);
+    const playlist = await read(entry);
     if (!playlist) throw refusal(mustExist(request) ? 412 : 404, 'playlist_gone');
     if (playlist.applied) return true;
 
