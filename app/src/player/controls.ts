@@ -122,7 +122,9 @@ export const pause = (): void => current?.pause();
 export const togglePlaying = (): void => (getState().playing ? pause() : resume());
 
 export function seekTo(seconds: number): void {
-  current?.seek(Math.min(Math.max(seconds, 0), getState().item?.durationSec ?? 0));
+  const { queue, index, item } = getState();
+  if (item && !loopsAt(queue, index))
+    current?.seek(Math.min(Math.max(seconds, 0), item.durationSec));
 }
 
 export const seekBy = (seconds: number): void => seekTo(getState().positionSec + seconds);

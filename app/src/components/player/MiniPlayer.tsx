@@ -1,4 +1,4 @@
-import { countOf, formatClock, loopsAt, type ContentSummary } from '@fernhour/domain';
+import { formatClock, loopsAt, type ContentSummary } from '@fernhour/domain';
 import { View } from 'react-native';
 import { returnToPlayer } from '@hooks/usePlay';
 import { useProgress } from '@hooks/useProgress';
@@ -26,7 +26,7 @@ function statusOf(state: PlayerState, item: ContentSummary): string {
 
 function Streak() {
   const { streakDays } = useProgress();
-  return streakDays > 0 ? ` · ${countOf(streakDays, 'day')} in a row` : null;
+  return streakDays > 0 ? ` · ${streakDays} day streak` : null;
 }
 
 function Status({ item }: { item: ContentSummary }) {

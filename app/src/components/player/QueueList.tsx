@@ -11,7 +11,10 @@ export function QueueList({ onChosen }: { onChosen: () => void }) {
   const queue = usePlayer((state) => state.queue);
   const first = usePlayer((state) => state.index) + 1;
   return (
-    <ScrollView nestedScrollEnabled className="max-h-54" contentContainerClassName="p-1">
+    <ScrollView nestedScrollEnabled className="max-h-62" contentContainerClassName="p-2">
+      <Text size="sm" tone="onNightMuted" className="px-2 pt-2 pb-1">
+        Up next
+      </Text>
       {queue.slice(first).map((item, offset) => {
         const index = first + offset;
         const length = loopsAt(queue, index) ? 'Loops' : formatLength(item.durationSec);

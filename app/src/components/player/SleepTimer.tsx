@@ -5,13 +5,16 @@ import { haptics } from '@helper/haptics';
 import { sharedTimer } from '@helper/sharedTimer';
 import { setSleepTimer } from '@player/controls';
 import { usePlayer } from '@player/state';
-import { Button } from '../ui/button';
+import { Button, type ButtonProps } from '../ui/button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 
 const seconds = sharedTimer(() => 1000);
 
-export function SleepTimerButton({ open, onPress }: { open: boolean; onPress: () => void }) {
+export function SleepTimerButton({
+  open,
+  ...button
+}: { open: boolean } & Pick<ButtonProps, 'onPress' | 'ref'>) {
   const timer = usePlayer((state) => state.timer);
   const left = useSyncExternalStore(
     seconds.subscribe,
@@ -25,8 +28,8 @@ export function SleepTimerButton({ open, onPress }: { open: boolean; onPress: ()
       label={left ?? 'Sleep timer'}
       aria-label={left ? `Sleep timer, ${left} left` : 'Sleep timer'}
       aria-expanded={open}
-      className="min-w-26"
-      onPress={onPress}
+      className="min-w-26 shrink"
+      {...button}
     />
   );
 }

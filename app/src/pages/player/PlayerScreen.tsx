@@ -7,6 +7,7 @@ import { Spinner } from '@components/ui/spinner';
 import { goBack } from '@navigation/navigate';
 import { setOnScreen } from '@player/controls';
 import { usePlayer } from '@player/state';
+import { listenForKeys } from './keys';
 import { Rest } from './Rest';
 import { Summary } from './Summary';
 import { VIEWS } from './views';
@@ -38,6 +39,8 @@ export default function PlayerScreen() {
     setOnScreen(true);
     return () => setOnScreen(false);
   }, [focused]);
+
+  useEffect(() => (focused ? listenForKeys() : undefined), [focused]);
 
   useEffect(() => {
     if (focused && closed) goBack();

@@ -27,7 +27,7 @@ function Figure({ icon, color, value, unit }: FigureProps) {
       accessible
       role="group"
       aria-label={`${value} ${unit}`}
-      className="flex-1 items-center rounded-xl bg-on-night/10 px-2 py-5">
+      className="flex-1 items-center rounded-xl border border-on-night/10 bg-night/85 px-2 py-5">
       <Icon name={icon} size={22} color={color} />
       <Text size="4xl" weight="bold" tone="onNight" maxFontSizeMultiplier={1.2}>
         {value}
@@ -91,7 +91,7 @@ export function Summary({ item }: { item: ContentSummary }) {
           />
           <Figure icon="flame" color="flame" value={streakDays} unit="day streak" />
         </View>
-        <Text size="sm" tone="onNightMuted" className="text-center">
+        <Text size="sm" tone="onNight" className="text-center">
           {streakNote(completed, today) ?? `That makes ${weekMinutes} min this week.`}
         </Text>
         <Button label="Done" onPress={goBack} />
