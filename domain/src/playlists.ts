@@ -1,6 +1,4 @@
-import { TYPE_LABELS } from './labels';
 import { LIMITS } from './limits';
-import type { ContentSummary, Trainer } from './schemas/catalogue';
 
 /** Two playlist names are the same name when their keys are equal. */
 export const playlistNameKey = (name: string): string =>
@@ -33,18 +31,4 @@ export function placeInPlaylist(
   const anchor = after === undefined ? -1 : others.indexOf(after);
   if (anchor < 0) return order.includes(contentId) ? [...order] : [...order, contentId];
   return [...others.slice(0, anchor + 1), contentId, ...others.slice(anchor + 1)];
-}
-
-const folded = (text: string) =>
-  playlistNameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '');
-
-/** Passes an item whose title, kind or trainer holds every word, whatever the case, accents or apostrophes. */
-export function itemMatcher(query: string, trainers: ReadonlyMap<string, Trainer>) {
-  const words = folded(query).split(/\s+/);
-  return ({ title, type, trainerId }: ContentSummary): boolean => {
-    const text = folded([title, TYPE_LABELS[type], trainers.get(trainerId ?? '')?.name].join(' '));
-    return words.every((word) => text.includes(word));
-  };
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { anItem, aSession } from '../test/builders';
 import { localDateOf, shiftDate } from './calendar';
-import { isCompleted, streakDays, weekTotals } from './progress';
+import { isCompleted, sessionOf, streakDays, weekDays, weekTotals } from './progress';
 
 const days = (...dates) => dates.map((date) => ({ from: date, to: date }));
 
@@ -47,4 +48,27 @@ test('the week runs from Monday to Sunday and its total is rounded down once', (
     weekMinutes: 3,
     weekMinutesByCategory: { meditate: 0, breathe: 0, sleep: 1, move: 1 },
   });
+});
+
+test('an unsent checkpoint is dated in the zone where it began, and completes by the same rule', () => {
+  const checkpoint = {
+    startedAt: '2027-01-11T04:00:00.000Z',
+    timezone: 'America/Los_Angeles',
+    secondsPlayed: 1080,
+  };
+  const session = sessionOf(checkpoint, anItem({ type: 'workout', durationSec: 1200 }));
+  expect(session).toMatchObject({ localDate: '2027-01-10', category: 'move', completed: true });
+});
+
+test("a day's ring closes only with a completed session", () => {
+  const half = { localDate: '2027-01-05', secondsPlayed: 300, completed: false };
+  const sessions = [
+    aSession({ localDate: '2027-01-03' }),
+    aSession({ secondsPlayed: 540 }),
+    aSession(half),
+    aSession(half),
+  ];
+  const week = weekDays(sessions, '2027-01-10');
+  expect(week.map(({ minutes }) => minutes)).toEqual([9, 10, 0, 0, 0, 0, 0]);
+  expect(week.map(({ completion }) => completion)).toEqual([1, 0.5, 0, 0, 0, 0, 0]);
 });

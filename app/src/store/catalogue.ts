@@ -7,6 +7,7 @@ import { cacheCatalogue, readCatalogue } from '@sync/catalogueCache';
 interface CatalogueState extends Catalogue {
   /** `failed` only when there is nothing to show: a cached edition counts as ready. */
   status: 'loading' | 'ready' | 'failed';
+  etag: string;
   contentById: Map<string, ContentSummary>;
   recipeById: Map<string, RecipeSummary>;
   trainerById: Map<string, Trainer>;
@@ -14,6 +15,7 @@ interface CatalogueState extends Catalogue {
 
 export const useCatalogue = create<CatalogueState>(() => ({
   status: 'loading',
+  etag: '',
   content: [],
   recipes: [],
   trainers: [],
@@ -23,7 +25,6 @@ export const useCatalogue = create<CatalogueState>(() => ({
   trainerById: new Map(),
 }));
 
-let etag = '';
 let refreshing: Promise<void> | null = null;
 
 const isReady = () => useCatalogue.getState().status === 'ready';
@@ -31,11 +32,11 @@ const isReady = () => useCatalogue.getState().status === 'ready';
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
 function show(edition: Edition) {
-  etag = edition.etag;
   useCatalogue.setState((old) => {
     const { content, recipes, trainers, affirmations } = keepUnchanged(old, edition.catalogue);
     return {
       status: 'ready',
+      etag: edition.etag,
       affirmations,
       ...(content !== old.content && { content, contentById: byId(content) }),
       ...(recipes !== old.recipes && { recipes, recipeById: byId(recipes) }),
@@ -51,7 +52,7 @@ async function load() {
     if (cached) show(cached);
   }
   try {
-    const edition = await getCatalogue(etag);
+    const edition = await getCatalogue(useCatalogue.getState().etag);
     if (!edition) return;
     show(edition);
     await cacheCatalogue(edition);

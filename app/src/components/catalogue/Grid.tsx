@@ -16,6 +16,8 @@ interface GridProps<Item> {
   /** Names what is listed, such as a query. A new subject starts at the top. */
   subject: string;
   header?: ReactNode;
+  footer?: ReactNode;
+  onEndReached?: () => void;
 }
 
 const idOf = ({ id }: { id: string }) => id;
@@ -26,6 +28,8 @@ function Cells<Item extends { id: string }>({
   columns,
   subject,
   header,
+  footer,
+  onEndReached,
 }: GridProps<Item>) {
   const { side, bottom } = useScreenInsets();
   const { list, onScroll, onLoad, returning } = useKeptPlace<Item>(subject);
@@ -46,6 +50,8 @@ function Cells<Item extends { id: string }>({
         numColumns={columns}
         renderItem={renderItem}
         ListHeaderComponent={<View style={{ paddingHorizontal: HALF_GAP }}>{header}</View>}
+        ListFooterComponent={<View style={{ paddingHorizontal: HALF_GAP }}>{footer}</View>}
+        onEndReached={onEndReached}
         maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

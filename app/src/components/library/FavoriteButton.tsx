@@ -30,7 +30,7 @@ export function FavoriteButton({
     <IconButton
       icon={saved ? 'heart' : 'heart-outline'}
       label={saved ? 'Remove from favourites' : 'Add to favourites'}
-      variant={saved ? 'tinted' : variant}
+      variant={saved && variant === 'secondary' ? 'tinted' : variant}
       size={size}
       onPress={toggle}
     />

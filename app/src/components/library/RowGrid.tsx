@@ -1,39 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { useScreenInsets } from '@hooks/useScreenInsets';
+import { Grid } from '@components/catalogue/Grid';
+import { useColumns } from '@components/catalogue/useColumns';
 import { useWide } from '@hooks/useWide';
 import { SyncIndicator } from './SyncIndicator';
 
-const HALF_GAP = 6;
-const TWO_COLUMNS_FROM = 700;
+const ROW_WIDTH = 380;
 
-interface RowGridProps<Row> {
-  rows: readonly Row[];
-  keyOf: (row: Row) => string;
-  render: (row: Row) => ReactNode;
-  header?: ReactNode;
-}
-
-/** A page of the member's own rows: one column, or two where they fit. */
-export function RowGrid<Row>({ rows, keyOf, render, header }: RowGridProps<Row>) {
-  const { side, bottom, contentWidth } = useScreenInsets();
+/** A page of the member's own rows. Where the drawer is closed, it shows the drawer's sync notice. */
+export function RowGrid<Row extends { id: string }>({
+  header,
+  ...grid
+}: Omit<ComponentProps<typeof Grid<Row>>, 'columns'>) {
   const wide = useWide();
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={keyOf}
-      numColumns={contentWidth >= TWO_COLUMNS_FROM ? 2 : 1}
-      renderItem={({ item }) => <View style={{ padding: HALF_GAP }}>{render(item)}</View>}
-      ListHeaderComponent={
-        <View className="gap-1 pb-0.5" style={{ paddingHorizontal: HALF_GAP }}>
+    <Grid
+      {...grid}
+      columns={useColumns(ROW_WIDTH)}
+      header={
+        <View className="gap-1 pb-0.5">
           {!wide && <SyncIndicator />}
           {header}
         </View>
       }
-      // A row that arrives at the top should push the others down, not hide above them.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: side - HALF_GAP, paddingBottom: bottom }}
     />
   );
 }

@@ -21,7 +21,7 @@ const KINDS = [
   { kind: 'recipe', label: 'Recipes' },
 ] as const;
 
-function FavouriteRow({ itemKind, itemId }: Favorite) {
+function FavouriteRow({ item: { itemKind, itemId } }: { item: Favorite }) {
   const item = useCatalogue(({ contentById, recipeById }) =>
     (itemKind === 'recipe' ? recipeById : contentById).get(itemId),
   );
@@ -77,11 +77,12 @@ function Favourites() {
       ))}
     </View>
   );
+  const shown = mixed && only ? favorites.filter(({ itemKind }) => itemKind === only) : favorites;
   return (
     <RowGrid
-      rows={mixed && only ? favorites.filter(({ itemKind }) => itemKind === only) : favorites}
-      keyOf={({ itemId }) => itemId}
-      render={(favorite) => <FavouriteRow {...favorite} />}
+      items={shown.map((favorite) => ({ ...favorite, id: favorite.itemId }))}
+      Cell={FavouriteRow}
+      subject={only ?? 'all'}
       header={mixed && chips}
     />
   );

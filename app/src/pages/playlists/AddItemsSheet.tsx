@@ -1,5 +1,5 @@
 import type { ContentSummary, Playlist } from '@fernhour/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@components/Banner';
 import { useListing } from '@components/catalogue/useListing';
@@ -35,25 +35,25 @@ function Candidate({
   );
 }
 
-/** The whole catalogue, led by the member's favourites and then what they played lately. */
-function useCandidates(): ContentSummary[] {
-  const contentById = useCatalogue((catalogue) => catalogue.contentById);
-  // Read once, so that rows stay put while the sheet is open.
-  const [{ favorites, sessions }] = useState(useLibrary.getState);
-  return useMemo(() => {
-    const known = [
-      ...favorites.map(({ itemId }) => itemId),
-      ...sessions.map(({ contentId }) => contentId),
-    ];
-    return [...new Set([...known, ...contentById.keys()])].flatMap(
-      (id) => contentById.get(id) ?? [],
-    );
-  }, [contentById, favorites, sessions]);
+/** The whole catalogue: favourites first, then what was played lately, and last what is in already. */
+function candidatesFor({ items }: Playlist): ContentSummary[] {
+  const { contentById } = useCatalogue.getState();
+  const { favorites, sessions } = useLibrary.getState();
+  const ids = new Set([
+    ...favorites.map(({ itemId }) => itemId),
+    ...sessions.map(({ contentId }) => contentId),
+    ...contentById.keys(),
+  ]);
+  const present = items.map(({ contentId }) => contentId);
+  for (const id of present) ids.delete(id);
+  return [...ids, ...present].flatMap((id) => contentById.get(id) ?? []);
 }
 
 export function AddItemsSheet({ playlist, onClose }: { playlist: Playlist; onClose: () => void }) {
   const [{ query, limit }, setSearch] = useState({ query: '', limit: PAGE });
-  const found = useCandidates().filter(useMatcher(query));
+  // Worked out once, so that rows stay put as they are ticked.
+  const [candidates] = useState(() => candidatesFor(playlist));
+  const found = candidates.filter(useMatcher(query));
   const { problem, choiceOf } = useMembership();
   const footer = (
     <>

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -14,6 +14,10 @@ import type { Entry } from './useEntries';
 
 /** The handle and the row's padding beside it. */
 const HANDLE_WIDTH = 50;
+
+// The list needs each row's place in the whole content. In a browser a positioned or transformed
+// scroller has its scroll taken off that measurement, and drops would land in the wrong place.
+const SCROLLER = Platform.select<ViewStyle>({ web: { position: 'static', transform: 'none' } });
 
 /** For fingers and mice. Keyboards and screen readers move a row from its options. */
 function Handle({ onGrab }: { onGrab: () => void }) {
@@ -89,6 +93,7 @@ export function EntryList({
         windowSize={5}
         ListHeaderComponent={header}
         ListEmptyComponent={whenEmpty}
+        style={SCROLLER}
         containerStyle={{ flex: 1 }}
         contentContainerStyle={{ paddingHorizontal: side, paddingBottom: bottom }}
       />

@@ -17,7 +17,8 @@ import { useLibrary } from '@store/library';
 import { PlaylistOptions } from './PlaylistOptions';
 import { useEntries } from './useEntries';
 
-function PlaylistRow({ playlist, onOptions }: { playlist: Playlist; onOptions: () => void }) {
+function PlaylistRow({ item: playlist }: { item: Playlist }) {
+  const [optionsFor, setOptionsFor] = useState<string | null>(null);
   const { id, name } = playlist;
   const { available, summary } = useEntries(playlist);
   const play = usePlay();
@@ -38,7 +39,14 @@ function PlaylistRow({ playlist, onOptions }: { playlist: Playlist; onOptions: (
           onPress={() => play(available, { label: name })}
         />
       )}
-      <IconButton icon="ellipsis-vertical" label={`Options for ${name}`} onPress={onOptions} />
+      <IconButton
+        icon="ellipsis-vertical"
+        label={`Options for ${name}`}
+        onPress={() => setOptionsFor(id)}
+      />
+      {optionsFor === id && (
+        <PlaylistOptions playlist={playlist} onClose={() => setOptionsFor(null)} />
+      )}
     </View>
   );
 }
@@ -46,8 +54,6 @@ function PlaylistRow({ playlist, onOptions }: { playlist: Playlist; onOptions: (
 export default function PlaylistsScreen() {
   const playlists = useLibrary((library) => library.playlists);
   const [creating, setCreating] = useState(false);
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const chosen = playlists.find(({ id }) => id === chosenId);
   const create = { icon: 'add', label: 'New playlist', onPress: () => setCreating(true) } as const;
 
   function openNew(id: string) {
@@ -62,13 +68,7 @@ export default function PlaylistsScreen() {
       actions={playlists.length > 0 && <IconButton variant="primary" {...create} />}>
       <WhenLoaded what="your playlists">
         {playlists.length > 0 ? (
-          <RowGrid
-            rows={playlists}
-            keyOf={({ id }) => id}
-            render={(playlist) => (
-              <PlaylistRow playlist={playlist} onOptions={() => setChosenId(playlist.id)} />
-            )}
-          />
+          <RowGrid items={playlists} Cell={PlaylistRow} subject="playlists" />
         ) : (
           <ScrollBody>
             <StateView
@@ -85,7 +85,6 @@ export default function PlaylistsScreen() {
           <PlaylistNameForm onSaved={openNew} />
         </Sheet>
       )}
-      {chosen && <PlaylistOptions playlist={chosen} onClose={() => setChosenId(null)} />}
     </Screen>
   );
 }

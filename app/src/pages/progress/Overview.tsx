@@ -9,6 +9,7 @@ import { FIXED_COLORS } from '@constants/tokens';
 import { useProgress } from '@hooks/useProgress';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useWide } from '@hooks/useWide';
+import { EarlierWeeks } from './EarlierWeeks';
 import { WeekChart } from './WeekChart';
 
 const SIDE_BY_SIDE_FROM = 700;
@@ -100,7 +101,10 @@ export function Overview() {
               {encouragement(streakDays, doneToday)}
             </Text>
           </View>
-          <WeekStrip />
+          <View className="gap-2.5">
+            {sideBySide && <EarlierWeeks today={today} />}
+            <WeekStrip />
+          </View>
         </Card>
         <Card className={card}>
           <Figure

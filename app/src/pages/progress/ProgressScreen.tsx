@@ -1,7 +1,6 @@
 import type { LocalDate, Session } from '@fernhour/domain';
-import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
 import { Banner } from '@components/Banner';
+import { Grid } from '@components/catalogue/Grid';
 import { RowsSkeleton } from '@components/catalogue/RowsSkeleton';
 import { WhenLoaded } from '@components/library/WhenLoaded';
 import { dayName } from '@components/progress/dayNames';
@@ -10,22 +9,39 @@ import { StateView } from '@components/StateView';
 import { Button } from '@components/ui/button';
 import { Bone, Skeleton } from '@components/ui/skeleton';
 import { Heading } from '@components/ui/text';
-import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useToday } from '@hooks/useToday';
 import { openSection } from '@navigation/navigate';
 import { Overview } from './Overview';
 import { SessionRow } from './SessionRow';
 import { useHistory } from './useHistory';
 
-type Line = { key: string; day: LocalDate; session?: Session };
+interface Line {
+  id: string;
+  session: Session;
+  /** On the first session of each day. */
+  heading: string | false;
+}
 
-/** The sessions, with a heading wherever the day changes. */
-const linesOf = (sessions: Session[]): Line[] =>
-  sessions.flatMap((session, index) => {
-    const { clientId: key, localDate: day } = session;
-    const line = { key, day, session };
-    return day === sessions[index - 1]?.localDate ? [line] : [{ key: `before ${key}`, day }, line];
-  });
+const linesOf = (sessions: Session[], today: LocalDate): Line[] =>
+  sessions.map((session, index) => ({
+    id: session.clientId,
+    session,
+    heading:
+      session.localDate !== sessions[index - 1]?.localDate && dayName(session.localDate, today),
+  }));
+
+function HistoryLine({ item: { heading, session } }: { item: Line }) {
+  return (
+    <>
+      {heading && (
+        <Heading level={3} size="sm" weight="semibold" tone="muted" className="pt-1 pb-2">
+          {heading}
+        </Heading>
+      )}
+      <SessionRow session={session} />
+    </>
+  );
+}
 
 const skeleton = (
   <Skeleton className="gap-3">
@@ -37,7 +53,6 @@ const skeleton = (
 
 function Report() {
   const today = useToday();
-  const { side, bottom } = useScreenInsets();
   const { sessions, status, loadMore } = useHistory();
 
   if (sessions.length === 0) {
@@ -53,28 +68,18 @@ function Report() {
     );
   }
   return (
-    <FlashList
-      data={linesOf(sessions)}
-      keyExtractor={({ key }) => key}
-      getItemType={({ session }) => (session ? 'session' : 'day')}
-      renderItem={({ item: { day, session } }) => (
-        <View className="pb-2">
-          {session ? (
-            <SessionRow session={session} />
-          ) : (
-            <Heading level={3} size="sm" weight="semibold" tone="muted" className="pt-2">
-              {dayName(day, today)}
-            </Heading>
-          )}
-        </View>
-      )}
-      ListHeaderComponent={
+    <Grid
+      items={linesOf(sessions, today)}
+      Cell={HistoryLine}
+      columns={1}
+      subject="history"
+      header={
         <>
           <Overview />
           <Heading className="pt-6">History</Heading>
         </>
       }
-      ListFooterComponent={
+      footer={
         <>
           {status === 'loading' && <RowsSkeleton rows={2} />}
           {status === 'failed' && (
@@ -86,8 +91,6 @@ function Report() {
         </>
       }
       onEndReached={status === 'idle' ? loadMore : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: side, paddingBottom: bottom }}
     />
   );
 }
