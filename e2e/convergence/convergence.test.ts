@@ -52,13 +52,13 @@ async function startWorld() {
   const oracle = createOracle(start);
   const answers = [];
   const inTurn = takeTurns();
-  const overHttp = axios.getAdapter('http');
+  const overHttp = axios.getAdapter('fetch');
 
   /** One request at a time, so that the answers are noted in the order the server gave them. */
   async function deliver(request) {
     let response;
     await inTurn(async () => {
-      response = await overHttp({ ...request, proxy: false, validateStatus: null });
+      response = await overHttp({ ...request, validateStatus: null });
       answers.push([
         request.headers.get('Idempotency-Key'),
         response.status,

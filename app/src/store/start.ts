@@ -2,7 +2,14 @@ import { AppState } from 'react-native';
 import { onForeground } from '@helper/foreground';
 import { onOtherTabWrite } from '@helper/otherTabs';
 import { ACCOUNT_KEY, revokeRetiredTokens } from '@sync/credentials';
-import { refreshAccount, restoreAccount, useAccount, waitForExpiry } from './account';
+import { evictRecipes } from '@sync/recipeCache';
+import {
+  beforeSignOut,
+  refreshAccount,
+  restoreAccount,
+  useAccount,
+  waitForExpiry,
+} from './account';
 import { refreshCatalogue } from './catalogue';
 import { currentReplica, refreshLibrary } from './library';
 import { useNetwork, watchNetwork } from './network';
@@ -34,6 +41,7 @@ function revalidate() {
 
 function start() {
   watchNetwork();
+  beforeSignOut(evictRecipes);
   onForeground(catchUp);
   useNetwork.subscribe((now, before) => now.online && !before.online && catchUp());
   useAccount.subscribe(revalidateLater);

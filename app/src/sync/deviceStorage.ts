@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { evictCatalogue } from './catalogueCache';
+import { evictRecipes } from './recipeCache';
 import type { Storage } from './storage';
 
-/** When storage is full the catalogue gives way, since it can be downloaded again. */
+/** When storage is full the catalogue and recipes give way, since they can be downloaded again. */
 export const makingRoom = (write: () => Promise<void>): Promise<void> =>
-  write().catch(() => evictCatalogue().then(write));
+  write().catch(() => Promise.all([evictCatalogue(), evictRecipes()]).then(write));
 
 export const deviceStorage: Storage = {
   ...AsyncStorage,
