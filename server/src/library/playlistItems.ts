@@ -8,7 +8,7 @@ import { BATCH, batchedLookUp, placeInBatch } from '../db/batch';
 import type { Database } from '../db/connect';
 import { refusal } from '../http/errors';
 import { idParams, noContent, type Routes } from '../http/routes';
-import { itemOrder } from './playlists';
+import { positionsToStore, type Positions } from './positions';
 import { playlistItems, playlists } from './tables';
 
 type ItemRequest = FastifyRequest<{ Params: { id: string; contentId: string } }>;
@@ -28,7 +28,12 @@ function playlistReader(db: Database) {
   const found = db
     .select({
       revision: playlists.revision,
-      order: itemOrder.as('item_order'),
+      positions: sql<Positions>`(
+        select coalesce(json_object_agg(content_id, position order by position), '{}')
+        from playlist_items as item
+        where item.user_id = playlists.user_id and item.playlist_id = playlists.id)`.as(
+        'positions',
+      ),
       applied: applied(asked).as('applied'),
       published: sql<boolean | null>`(
         select published from content_items as item where item.id = ${asked('contentId')})`.as(
@@ -39,10 +44,10 @@ function playlistReader(db: Database) {
     .where(thePlaylist(asked))
     .limit(1)
     .as('found');
-  const { revision, order, published } = found;
+  const { revision, positions, published } = found;
   return batchedLookUp(
     db
-      .select({ placeInBatch, revision, order, published, applied: found.applied })
+      .select({ placeInBatch, revision, positions, published, applied: found.applied })
       .from(BATCH)
       .crossJoinLateral(found)
       .prepare('playlist_orders'),
@@ -68,15 +73,12 @@ function prepareWrites(db: Database) {
   };
 
   return {
-    /** Stores the item's place and any that it shifts, unless the playlist has changed since `read`. */
+    /** Stores positions, unless the playlist has changed since it was read. */
     write: revisingIf(eq(playlists.revision, given('revision')))
       .insert(playlistItems)
       .select(
-        sql`select revised.*, placed.*
-            from revised, unnest(${given('order')}::uuid[]) with ordinality as placed (item, place)
-            where item = ${given('contentId')} or (item, place) not in (
-              select content_id, position from playlist_items
-              where user_id = ${given('userId')} and playlist_id = ${given('id')})`,
+        sql`select revised.*, key::uuid, value::float8
+            from revised, json_each_text(${given('positions')})`,
       )
       .onConflictDoUpdate({
         target: [playlistItems.userId, playlistItems.playlistId, playlistItems.contentId],
@@ -112,13 +114,15 @@ export const playlistItemRoutes: Routes = async (api) => {
     if (!playlist) throw refusal(mustExist(request) ? 412 : 404, 'playlist_gone');
     if (playlist.applied) return true;
 
-    const order = placeInPlaylist(playlist.order, entry.contentId, after);
-    if (order.length > playlist.order.length) {
+    const before = Object.keys(playlist.positions);
+    const order = placeInPlaylist(before, entry.contentId, after);
+    if (order.length > before.length) {
       if (mustExist(request)) throw refusal(412, 'item_gone');
       if (!playlist.published) throw refusal(404, 'item_gone');
       if (order.length > LIMITS.playlistItems) throw refusal(409, 'playlist_full');
     }
-    const { rowCount } = await write.execute({ revision: playlist.revision, order, ...entry });
+    const positions = positionsToStore(playlist.positions, order, entry.contentId);
+    const { rowCount } = await write.execute({ revision: playlist.revision, positions, ...entry });
     return rowCount !== 0;
   }
 

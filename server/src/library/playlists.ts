@@ -16,7 +16,7 @@ const PLAYLISTS: Collection = {
 };
 
 /** A selected playlist's content ids, in order. */
-export const itemOrder = sql<string[]>`to_json(array(
+const itemOrder = sql<string[]>`to_json(array(
   select content_id from playlist_items as item
   where item.user_id = playlists.user_id and item.playlist_id = playlists.id order by position))`;
 

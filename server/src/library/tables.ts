@@ -4,6 +4,7 @@ import {
   bigint,
   boolean,
   check,
+  doublePrecision,
   foreignKey,
   integer,
   pgEnum,
@@ -57,8 +58,8 @@ export const playlistItems = pgTable(
     contentId: uuid()
       .notNull()
       .references(() => contentItems.id, { onDelete: 'cascade' }),
-    /** Sorts the items. A removal leaves a gap, which the API does not show. */
-    position: smallint().notNull(),
+    /** Only sorts the items, so that a move writes one row. The API counts from 0. */
+    position: doublePrecision().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.userId, t.playlistId, t.contentId] }),
@@ -67,10 +68,6 @@ export const playlistItems = pgTable(
       columns: [t.userId, t.playlistId],
       foreignColumns: [playlists.userId, playlists.id],
     }).onDelete('cascade'),
-    check(
-      'playlist_items_position',
-      sql`${t.position} between 1 and ${LIMITS.playlistItems}`.inlineParams(),
-    ),
   ],
 );
 
