@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_FROM } from '@constants/layout';
 import { FIXED_COLORS } from '@constants/tokens';
 import { usePlayer } from '@player/state';
@@ -35,6 +36,7 @@ interface AtmosphereProps {
 /** The cover as the whole scene behind a player. On a phone it sinks into the night at its foot. */
 export const Atmosphere = memo(function Atmosphere({ item, dim }: AtmosphereProps) {
   const { width, height } = useWindowDimensions();
+  const statusBar = useSafeAreaInsets().top;
   const tall = height > width && width < WIDE_FROM;
   return (
     <View aria-hidden className={`absolute top-0 w-full ${tall ? 'h-[72%]' : 'h-full'}`}>
@@ -53,6 +55,7 @@ export const Atmosphere = memo(function Atmosphere({ item, dim }: AtmosphereProp
         <Landscape hour={MIDNIGHT} landHeight={height * 0.45} />
       )}
       {dim && <View className="absolute inset-0 bg-black/60" />}
+      {statusBar > 0 && <Dusk from={0.5} to={0} style={{ height: 2 * statusBar }} />}
       {tall && <Dusk from={0} to={1} style={{ top: '75%', bottom: -1 }} />}
     </View>
   );

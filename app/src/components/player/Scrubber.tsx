@@ -52,7 +52,8 @@ export function Scrubber({ durationSec, marks = [] }: ScrubberProps) {
     <View>
       <View
         accessible
-        role="slider"
+        // With role="slider", VoiceOver would not offer to adjust it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label="Position"
         aria-valuemin={0}

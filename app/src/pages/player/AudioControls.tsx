@@ -1,7 +1,6 @@
 import { formatClock, loopsAt, type ContentSummary } from '@fernhour/domain';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useListing } from '@components/catalogue/useListing';
-import { Dusk } from '@components/player/Atmosphere';
 import { ProblemView } from '@components/player/ProblemView';
 import { Scrubber } from '@components/player/Scrubber';
 import { Transport } from '@components/player/Transport';
@@ -9,9 +8,7 @@ import { Heading, Text } from '@components/ui/text';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { usePlayer } from '@player/state';
 import { Extras } from './Extras';
-
-/** Dark enough behind the title for any cover, even a white one. */
-const SCRIM = 0.76;
+import { Foot } from './Foot';
 
 interface ControlsProps {
   item: ContentSummary;
@@ -42,31 +39,22 @@ function Title({ item, dim, docked }: ControlsProps & { docked?: boolean }) {
   );
 }
 
-/** On a phone: one column under the thumb, where the picture has faded into the dark. */
 export function StackedControls({ item, dim }: ControlsProps) {
   const problem = usePlayer((state) => state.problem);
   const loops = useLoops();
-  const { side, bottom } = useScreenInsets('form');
-  const fade = Math.round(useWindowDimensions().height / 7);
   return (
-    <View className="shrink">
-      <Dusk from={0} to={SCRIM} style={{ top: -fade, height: fade }} />
-      <Dusk from={SCRIM} to={1} />
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={{ gap: 16, paddingHorizontal: side + 4, paddingBottom: bottom }}>
-        <Title item={item} dim={dim} />
-        {problem ? (
-          <ProblemView problem={problem} />
-        ) : (
-          <>
-            {loops ? <View /> : <Scrubber durationSec={item.durationSec} />}
-            <Transport />
-            <Extras item={item} />
-          </>
-        )}
-      </ScrollView>
-    </View>
+    <Foot>
+      <Title item={item} dim={dim} />
+      {problem ? (
+        <ProblemView problem={problem} />
+      ) : (
+        <>
+          {loops ? <View /> : <Scrubber durationSec={item.durationSec} />}
+          <Transport />
+          <Extras item={item} />
+        </>
+      )}
+    </Foot>
   );
 }
 
@@ -80,7 +68,7 @@ export function DockedControls({ item, dim }: ControlsProps) {
       className={`gap-1 rounded-2xl border border-on-night/10 px-7 py-4 shadow-lg web:backdrop-blur-xl ${dim ? 'bg-black/80' : 'bg-night/85'}`}
       style={{ marginHorizontal: side, marginBottom: bottom + 8 }}>
       {scrubs && (
-        <View className="-my-2">
+        <View className="-mt-2">
           <Scrubber durationSec={item.durationSec} />
         </View>
       )}
