@@ -1,4 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativewind } = require('nativewind/metro');
-
-module.exports = withNativewind(getDefaultConfig(__dirname), { disableTypeScriptGeneration: true });
+module.exports = require('./metro.base.config')(__dirname);

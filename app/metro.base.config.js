@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativewind } = require('nativewind/metro');
+
+module.exports = function metroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // An export writes these settings into the code, and Metro's cache would keep the old ones.
+  config.cacheVersion += [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join(
+    '',
+  );
+  return withNativewind(config, { disableTypeScriptGeneration: true });
+};
