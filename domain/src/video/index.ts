@@ -1,1 +1,2 @@
+export * from './exercises';
 export * from './quality';
