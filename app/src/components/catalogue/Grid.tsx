@@ -32,7 +32,7 @@ function Cells<Item extends { id: string }>({
   onEndReached,
 }: GridProps<Item>) {
   const { side, bottom } = useScreenInsets();
-  const { list, onScroll, onLoad, returning } = useKeptPlace<Item>(subject);
+  const keptPlace = useKeptPlace<Item>(subject);
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
       <View style={{ flexGrow: 1, padding: HALF_GAP }} {...tabOrder.cell(index)}>
@@ -42,9 +42,9 @@ function Cells<Item extends { id: string }>({
     [Cell],
   );
   return (
-    <View style={{ flex: 1, opacity: returning ? 0 : 1 }} {...tabOrder.list}>
+    <View className="flex-1" {...tabOrder.list}>
       <FlashList
-        ref={list}
+        {...keptPlace}
         data={items}
         keyExtractor={idOf}
         numColumns={columns}
@@ -58,16 +58,14 @@ function Cells<Item extends { id: string }>({
         // In a browser any scroll counts as a drag, and would take the focus from a search field.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={{ paddingHorizontal: side - HALF_GAP, paddingBottom: bottom }}
-        onScroll={onScroll}
-        onLoad={onLoad}
       />
     </View>
   );
 }
 
-/** A screen's long list. It keeps its place across Back and across a change in its columns. */
+/** A screen's long list. It keeps its place across Back. */
 export function Grid<Item extends { id: string }>(props: GridProps<Item>) {
   // A browser gives a covered screen no size, and FlashList would then mount every row to fill it.
   const covered = !useIsFocused() && Platform.OS === 'web';
-  return covered ? null : <Cells key={props.columns} {...props} />;
+  return covered ? null : <Cells {...props} />;
 }

@@ -1,34 +1,49 @@
 import { useRoute } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
+
+interface Place {
+  subject: string;
+  /** The first cell in view, and how much of it had scrolled away. */
+  index: number;
+  scrolledBy: number;
+}
 
 /** Where each screen's list was left, by route key. */
-const places = new Map<string, { subject: string; index: number; viewOffset: number }>();
+const places = new Map<string, Place>();
 
-/** Returns a list to where it was when it mounts again, and to its top when its subject changes. */
+const topOf = <Item>(list: FlashListRef<Item>, index: number) =>
+  list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+
+/** FlashList props that return a list to its place when it mounts again, and to its top for a new subject. */
 export function useKeptPlace<Item>(subject: string) {
   const { key } = useRoute();
-  const list = useRef<FlashListRef<Item>>(null);
-  const [returningTo, setReturningTo] = useState(() => {
-    const place = places.get(key);
-    return place?.subject === subject ? place : null;
-  });
+  const ref = useRef<FlashListRef<Item>>(null);
+  // Cells shift as those above them are measured, so the place is held until the member scrolls.
+  const held = useRef<(Place & { offset: number }) | null>(null);
 
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
+  useLayoutEffect(() => {
+    const place = places.get(key);
+    held.current = place?.subject === subject ? { ...place, offset: 0 } : null;
+    ref.current?.scrollToTop({ animated: false });
+  }, [key, subject]);
+
+  function onCommitLayoutEffect() {
+    if (!ref.current || !held.current) return;
+    const offset = topOf(ref.current, held.current.index) + held.current.scrolledBy;
+    if (offset === held.current.offset) return;
+    held.current.offset = offset;
+    ref.current.scrollToOffset({ offset, animated: false });
+  }
 
   function onScroll() {
-    if (!list.current || returningTo) return;
-    const { getFirstVisibleIndex, getLayout, getAbsoluteLastScrollOffset, getFirstItemOffset } =
-      list.current;
-    const index = getFirstVisibleIndex();
-    const top = getFirstItemOffset() + (getLayout(index)?.y ?? 0);
-    places.set(key, { subject, index, viewOffset: getAbsoluteLastScrollOffset() - top });
+    if (!ref.current) return;
+    const offset = ref.current.getAbsoluteLastScrollOffset();
+    if (held.current && Math.abs(offset - held.current.offset) <= 1) return;
+    held.current = null;
+    const index = ref.current.getFirstVisibleIndex();
+    places.set(key, { subject, index, scrolledBy: offset - topOf(ref.current, index) });
   }
 
-  function onLoad() {
-    if (returningTo) void list.current?.scrollToIndex(returningTo);
-    setReturningTo(null);
-  }
-
-  return { list, onScroll, onLoad, returning: returningTo !== null };
+  return { ref, onScroll, onCommitLayoutEffect };
 }
