@@ -18,7 +18,7 @@ export type MemberOptions = Partial<typeof users.$inferInsert> & {
 };
 
 /** The dev server with the built sites, on a database and a media folder of its own. */
-export async function startStage(sites = SITES) {
+export async function startStage(sites: Partial<typeof SITES> = SITES) {
   const database = await scratchDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'fernhour-media-'));
   const server = await startDevServer({

@@ -1,20 +1,13 @@
-import { QUALITY_LABELS, VIDEO_QUALITIES, type User } from '@fernhour/domain';
+import { QUALITY_HINTS, QUALITY_LABELS, VIDEO_QUALITIES, type User } from '@fernhour/domain';
 import { RowGroup } from '@components/Rows';
 import { setAppearance, useAppearance } from '@store/appearance';
 import { updateProfile } from '@store/writes';
 import { ChoiceRow } from './SheetRow';
 
-const HINTS = {
-  auto: 'Follows your connection',
-  480: 'Uses the least data',
-  720: 'Sharp on a phone',
-  1080: 'Best on a large screen',
-};
-
 const QUALITIES = VIDEO_QUALITIES.map((value) => ({
   value,
   label: QUALITY_LABELS[value],
-  hint: HINTS[value],
+  hint: QUALITY_HINTS[value],
 }));
 
 const CELLULAR_LIMITS = QUALITIES.map((quality) =>
