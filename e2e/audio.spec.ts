@@ -43,7 +43,10 @@ test('a meditation that ends while minimised makes a streak of 1 and its minute'
   await expect
     .poll(() => sessionsOf(member))
     .toMatchObject([{ secondsPlayed: 60, completed: true }]);
-  expect(await member.api('GET', '/progress')).toMatchObject({ streakDays: 1 });
+
+  await page.goto('/progress');
+  await expect(heading(page, '1 day streak')).toBeVisible();
+  await expect(heading(page, '1 minute this week')).toBeVisible();
 });
 
 test('skips, keys and the scrubber move the position and count for nothing', async ({

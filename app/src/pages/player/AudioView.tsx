@@ -12,7 +12,8 @@ import { useDragDown } from './useDragDown';
 export function AudioView({ item }: { item: ContentSummary }) {
   const dim = usePlayer((state) => state.bedtime);
   const safe = useSafeAreaInsets();
-  const Controls = useWide() ? DockedControls : StackedControls;
+  const wide = useWide();
+  const Controls = wide ? DockedControls : StackedControls;
   const { handle, transform } = useDragDown(goBack);
   return (
     <View className="flex-1 overflow-hidden web:bg-black">
@@ -21,7 +22,7 @@ export function AudioView({ item }: { item: ContentSummary }) {
           <Atmosphere item={item} dim={dim} />
           <View
             {...handle}
-            className="grow web:touch-none web:select-none"
+            className={`grow web:touch-none web:select-none ${wide ? '' : 'z-10'}`}
             style={{ paddingTop: safe.top, paddingLeft: safe.left, paddingRight: safe.right }}>
             <PlayerHeader />
           </View>

@@ -13,7 +13,7 @@ type Panel = 'timer' | 'queue';
 const LOOKS = {
   stacked: { frame: 'gap-3 pt-1', row: 'justify-between', panel: 'bg-on-night/10' },
   docked: {
-    frame: 'flex-1',
+    frame: 'min-w-58 flex-1',
     row: 'justify-end',
     panel: 'absolute right-0 bottom-14 w-85 border border-on-night/15 bg-night shadow-lg',
   },
