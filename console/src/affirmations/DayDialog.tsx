@@ -77,7 +77,7 @@ export function DayDialog({
           </div>
         </form>
       </FormProvider>
-      <LeaveGuard isDirty={editor.isDirty} />
+      <LeaveGuard editor={editor} />
     </Dialog>
   );
 }

@@ -22,8 +22,8 @@ export async function signIn(answer: { email: string; code: string }): Promise<b
   return true;
 }
 
-export async function signOut(): Promise<void> {
-  await revoke(sessionToken());
+export function signOut(): void {
+  void revoke(sessionToken());
   closeSession();
   queryClient.clear();
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FormProvider, type FieldValues } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { ChangeList } from '../activity/ChangeList';
 import { pathOf } from '../api/records';
@@ -12,7 +12,7 @@ import { Page } from '../ui/Page';
 import { DeleteButton } from './DeleteButton';
 import { LeaveGuard } from './LeaveGuard';
 import { SaveProblem } from './SaveProblem';
-import type { RecordEditor } from './useRecordForm';
+import { useIsDirty, type RecordEditor } from './useRecordForm';
 
 interface Props<Values extends FieldValues> {
   editor: RecordEditor<Values>;
@@ -25,11 +25,12 @@ interface Props<Values extends FieldValues> {
   children: ReactNode;
 }
 
-function statusOf<Values extends FieldValues>({ form, base, isDirty }: RecordEditor<Values>) {
-  const faulty = Object.keys(form.formState.errors);
+function Status<Values extends FieldValues>({ editor }: { editor: RecordEditor<Values> }) {
+  const isDirty = useIsDirty(editor);
+  const faulty = Object.keys(useFormState().errors);
   if (faulty.length) return `Check the ${nameFields(faulty)}`;
   if (isDirty) return 'Unsaved changes';
-  return base.version ? 'All changes saved' : 'Not saved yet';
+  return editor.base.version ? 'All changes saved' : 'Not saved yet';
 }
 
 export function FormPage<Values extends FieldValues>({
@@ -79,7 +80,7 @@ export function FormPage<Values extends FieldValues>({
               <ChangeList subjectId={base.id} first={3} />
             </Card>
           )}
-          <ActionBar status={statusOf(editor)}>
+          <ActionBar status={<Status editor={editor} />}>
             <Button
               type="submit"
               variant="primary"
@@ -90,7 +91,7 @@ export function FormPage<Values extends FieldValues>({
           </ActionBar>
         </form>
       </FormProvider>
-      <LeaveGuard isDirty={editor.isDirty} />
+      <LeaveGuard editor={editor} />
     </Page>
   );
 }

@@ -1,8 +1,15 @@
+import type { FieldValues } from 'react-hook-form';
 import { NavigationType, useBeforeUnload, useBlocker } from 'react-router';
 import { Confirm } from '../ui/Dialog';
+import { useIsDirty, type RecordEditor } from './useRecordForm';
 
 /** Asks before unsaved work is left. A form leaves by `replace` once it has saved or deleted. */
-export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
+export function LeaveGuard<Values extends FieldValues>({
+  editor,
+}: {
+  editor: RecordEditor<Values>;
+}) {
+  const isDirty = useIsDirty(editor);
   const blocker = useBlocker(
     ({ historyAction }) => isDirty && historyAction !== NavigationType.Replace,
   );

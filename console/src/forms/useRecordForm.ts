@@ -21,7 +21,7 @@ interface Options<Values extends FieldValues> {
 }
 
 /** Why a save was refused as stale. `clashes` are the fields that both editors changed. */
-export type Conflict = { deleted: true } | { deleted: false; clashes: string[] };
+type Conflict = { deleted: true } | { deleted: false; clashes: string[] };
 
 /** A form over a stored record: saving, unsaved changes, and other editors' saves. */
 export function useRecordForm<Values extends FieldValues>({
@@ -32,8 +32,6 @@ export function useRecordForm<Values extends FieldValues>({
   const [base, setBase] = useState(record);
   const defaultValues = base.values as DefaultValues<Values>;
   const form = useForm<Values>({ defaultValues, resolver });
-  const isDirty =
-    changedFields<object>(base.values, useWatch({ control: form.control })).length > 0;
 
   function show(values: Values) {
     for (const field of changedFields(form.getValues(), values)) {
@@ -75,7 +73,6 @@ export function useRecordForm<Values extends FieldValues>({
     kind,
     form,
     base,
-    isDirty,
     isSaving: saving.isPending,
     error: saving.error,
     conflict: saving.data,
@@ -98,3 +95,8 @@ export function useRecordForm<Values extends FieldValues>({
 }
 
 export type RecordEditor<Values extends FieldValues> = ReturnType<typeof useRecordForm<Values>>;
+
+/** It renders its caller on every key, so only small components use it. */
+export function useIsDirty<Values extends FieldValues>({ form, base }: RecordEditor<Values>) {
+  return changedFields<object>(base.values, useWatch({ control: form.control })).length > 0;
+}

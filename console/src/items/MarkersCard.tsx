@@ -4,12 +4,11 @@ import type { Asset } from '@fernhour/domain/ingest';
 import { clsx } from 'clsx';
 import { useRef, useState } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { TextField } from '../forms/fields';
 import { ListError } from '../forms/ListError';
-import { ClockField } from '../forms/numberFields';
-import { Button, IconButton } from '../ui/Button';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { MarkerRow } from './MarkerRow';
 import { VideoPreview } from './VideoPreview';
 
 const USUAL_GAP_SEC = 30;
@@ -64,10 +63,6 @@ export function MarkersCard({ file }: { file: Asset | null }) {
     insert(at, { startSec: nextSec, label: '' }, { focusName: `segments.${at}.label` });
   }
 
-  function seekTo(seconds: number) {
-    if (videoRef.current) videoRef.current.currentTime = seconds;
-  }
-
   return (
     <Card
       title="Markers"
@@ -107,36 +102,13 @@ export function MarkersCard({ file }: { file: Asset | null }) {
           )}
           <ol className="space-y-2">
             {fields.map(({ id }, at) => (
-              <li key={id} className="flex items-start gap-1.5">
-                {video && (
-                  <IconButton
-                    label={`Go to marker ${at + 1}`}
-                    icon="play"
-                    variant={current && typed[at] === current ? 'tinted' : 'plain'}
-                    className="max-sm:hidden"
-                    onPress={() => seekTo(typed[at]?.startSec || 0)}
-                  />
-                )}
-                <ClockField
-                  name={`segments.${at}.startSec`}
-                  label={`Marker ${at + 1} start`}
-                  hideLabel
-                  className="w-20 shrink-0 data-invalid:w-32"
-                />
-                <TextField
-                  name={`segments.${at}.label`}
-                  label={`Marker ${at + 1} exercise`}
-                  hideLabel
-                  placeholder="Exercise"
-                  className="grow"
-                />
-                <IconButton
-                  label={`Remove marker ${at + 1}`}
-                  icon="close"
-                  className="-mr-2"
-                  onPress={() => remove(at)}
-                />
-              </li>
+              <MarkerRow
+                key={id}
+                at={at}
+                isCurrent={typed[at] === current}
+                videoRef={video && videoRef}
+                onRemove={remove}
+              />
             ))}
           </ol>
           <ListError name="segments" />

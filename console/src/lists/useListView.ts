@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSearchParams } from 'react-router';
 import { searcher, sortRows, type Listed, type ListLayout } from './view';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 const byTitle = (row: Listed) => row.title;
 
@@ -14,16 +14,20 @@ export function useListView<Row extends Listed>(rows: Row[], layout: ListLayout<
   const descending = params.get('order') === 'desc';
   const filters = layout.filters.map((filter) => ({ ...filter, value: params.get(filter.key) }));
 
-  const search = useMemo(
+  const sorted = useMemo(
+    () => sortRows(rows, column?.sortBy ?? byTitle, descending),
+    [rows, column, descending],
+  );
+  const holds = useMemo(
     () =>
-      searcher(sortRows(rows, column?.sortBy ?? byTitle, descending), (row) =>
+      searcher(rows, (row) =>
         [row.title, layout.summaryOf(row), ...(layout.keywordsOf?.(row) ?? [])].join(' '),
       ),
-    [rows, layout, column, descending],
+    [rows, layout],
   );
-  const matching = search(query).filter((row) =>
-    filters.every(({ value, read }) => value === null || read(row) === value),
-  );
+  const matching = sorted
+    .filter(holds(query))
+    .filter((row) => filters.every(({ value, read }) => value === null || read(row) === value));
 
   const pages = Math.max(1, Math.ceil(matching.length / PAGE_SIZE));
   const page = Math.min(pages, Math.max(1, Math.trunc(Number(params.get('page'))) || 1));

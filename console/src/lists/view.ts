@@ -7,7 +7,7 @@ import type { Option } from '../ui/Select';
 
 export type Listed = Rows[ListedKind];
 
-export interface Filter<Row> {
+interface Filter<Row> {
   /** Its name in the address. */
   key: string;
   label: string;
@@ -74,30 +74,28 @@ const collator = new Intl.Collator('en-GB', { numeric: true, sensitivity: 'base'
 const compare = (a: string | number, b: string | number) =>
   typeof a === 'number' && typeof b === 'number' ? a - b : collator.compare(String(a), String(b));
 
-/** Rows without a value go last either way. Ties go by title, so the order never shuffles. */
-export function sortRows<Row extends Listed>(
+/** Rows without a value go last either way, and ties keep their order. */
+export function sortRows<Row>(
   rows: Row[],
   sortBy: Column<Row>['sortBy'],
-  descending: boolean,
+  descending = false,
 ): Row[] {
   const direction = descending ? -1 : 1;
   return rows
     .map((row) => ({ row, value: sortBy(row) }))
-    .sort(
-      (a, b) =>
-        Number(a.value === null) - Number(b.value === null) ||
-        direction * compare(a.value ?? 0, b.value ?? 0) ||
-        compare(a.row.title, b.row.title) ||
-        (a.row.id < b.row.id ? -1 : 1),
-    )
+    .sort(({ value: a }, { value: b }) => {
+      if (a === b) return 0;
+      if (a === null || b === null) return a === null ? 1 : -1;
+      return direction * compare(a, b);
+    })
     .map(({ row }) => row);
 }
 
-/** Folds every row's text once. The function it returns keeps the rows that hold each word. */
+/** Folds every row's text once, and gives a test of whether a row holds each word of a query. */
 export function searcher<Row>(rows: Row[], textOf: (row: Row) => string) {
-  const texts = rows.map((row) => foldedWords(textOf(row)).join(' '));
-  return (query: string): Row[] => {
+  const texts = new Map(rows.map((row) => [row, foldedWords(textOf(row)).join(' ')]));
+  return (query: string) => {
     const words = foldedWords(query);
-    return rows.filter((_, at) => words.every((word) => texts[at]?.includes(word)));
+    return (row: Row) => words.every((word) => texts.get(row)?.includes(word));
   };
 }

@@ -28,7 +28,7 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
         />
         {send.error && <Notice tone="danger">{messageOf(send.error)}</Notice>}
         <Button type="submit" variant="primary" isPending={send.isPending}>
-          Send me a code
+          Send code
         </Button>
       </form>
     </FormProvider>

@@ -9,7 +9,7 @@ export const CHANGE_ACTIONS = ['created', 'updated', 'published', 'hidden', 'del
 /** How a change was made: in a form, by importing a sheet, or by an operator's command. */
 export const CHANGE_CHANNELS = ['console', 'import', 'operator'] as const;
 
-export const changeSchema = z.object({
+const changeSchema = z.object({
   id: z.int(),
   at: instantSchema,
   via: z.enum(CHANGE_CHANNELS),

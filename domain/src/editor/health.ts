@@ -26,12 +26,10 @@ const find = <Row extends { id: string; title: string }>(
   rows: Row[],
   check: (row: Row) => string | false,
 ): Finding[] =>
-  rows
-    .flatMap((row) => {
-      const detail = check(row);
-      return detail ? [{ kind, id: row.id, title: row.title, detail }] : [];
-    })
-    .sort((a, b) => a.title.localeCompare(b.title));
+  rows.flatMap((row) => {
+    const detail = check(row);
+    return detail ? [{ kind, id: row.id, title: row.title, detail }] : [];
+  });
 
 const failure = (what: string, file: FileState) =>
   file.state === 'failed' && `${what}: ${file.problem ?? 'It could not be used.'}`;

@@ -44,8 +44,14 @@ export const WORKOUT_LENGTH_RULE = `A workout lasts from ${formatClock(LIMITS.wo
 
 const LENGTH_HINT = `Use a length such as 20:00, up to ${LIMITS.sessionSec / 3600} hours`;
 
+const START_HINT = 'Use a time such as 2:30';
+
+const markerSchema = segmentSchema.extend({
+  startSec: z.int(START_HINT).min(0, START_HINT).max(LIMITS.sessionSec, START_HINT),
+});
+
 /** An item's fields, each checked alone. `itemInputSchema` adds the rules between them. */
-export const itemFieldsSchema = z.object({
+const itemFieldsSchema = z.object({
   ...listed,
   type: z.enum(CONTENT_TYPES, 'Choose a type'),
   description: textSchema(2000),
@@ -65,7 +71,7 @@ export const itemFieldsSchema = z.object({
     .nullable(),
   /** The newest upload, ready or not. */
   mediaId: idSchema.nullable(),
-  segments: z.array(segmentSchema).check(atMost(200, 'markers')),
+  segments: z.array(markerSchema).check(atMost(200, 'markers')),
   breathPattern: breathPatternSchema.nullable(),
 });
 export type ItemInput = z.infer<typeof itemFieldsSchema>;

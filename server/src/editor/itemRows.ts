@@ -51,7 +51,8 @@ export async function listItems(
     .from(contentItems)
     .leftJoin(picture, eq(picture.id, contentItems.coverId))
     .leftJoin(assets, eq(assets.id, newestMediaId))
-    .where(where);
+    .where(where)
+    .orderBy(title, id);
 
   return rows.map(({ cover, upload, ...row }) => ({
     ...row,

@@ -30,7 +30,8 @@ export const recipeSubject: Publishable<RecipeInput, RecipeRow> = {
       })
       .from(recipes)
       .leftJoin(picture, eq(picture.id, recipes.coverId))
-      .where(where);
+      .where(where)
+      .orderBy(title, recipes.id);
     return rows.map((row) => ({
       ...row,
       ...pictured(settings, row.cover),

@@ -31,7 +31,7 @@ const UNIQUE_VIOLATION = '23505';
 const STILL_REFERRED_TO = ['23503', '23001'];
 
 const stale = (what: string) =>
-  new HttpError(409, 'stale', `Someone ${what} this after you opened it.`);
+  new HttpError(409, 'stale', `Someone ${what} this after you opened it. Open it again first.`);
 
 export async function readRecord(
   db: Queryable,

@@ -40,6 +40,8 @@ export const editorRoutes: Routes = async (api) => {
     api.get(
       path,
       {
+        // A pass through Zod over thousands of rows would hold up members' requests.
+        serializerCompiler: () => JSON.stringify,
         schema: { summary: `Every ${subject.kind}`, response: { 200: z.array(subject.rowSchema) } },
       },
       () => subject.list(context),
