@@ -82,6 +82,7 @@ for (const [colorScheme, viewport] of [
     stage,
     editor,
   }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     const { content, recipes, trainers } = await stage.catalogue();

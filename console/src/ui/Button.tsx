@@ -25,10 +25,23 @@ type Props = Look & Omit<ButtonProps, keyof Look>;
 const PILL =
   'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 rounded-full font-semibold active:opacity-85 disabled:opacity-40';
 
-export function Button({ variant = 'secondary', icon, className, children, ...props }: Props) {
+// React Aria's own `isPending` leaves an unnamed announcement behind when the button unmounts.
+const WAITING = { 'aria-disabled': true, type: 'button', onPress: undefined } as const;
+
+export function Button({
+  variant = 'secondary',
+  icon,
+  isPending,
+  className,
+  children,
+  ...props
+}: Props) {
   return (
-    <AriaButton className={clsx(PILL, 'px-4.5', VARIANTS[variant], className)} {...props}>
-      {props.isPending ? (
+    <AriaButton
+      className={clsx(PILL, 'px-4.5', VARIANTS[variant], className)}
+      {...props}
+      {...(isPending && WAITING)}>
+      {isPending ? (
         <span className="size-4.5 animate-spin rounded-full border-2 border-current border-t-transparent" />
       ) : (
         icon && <Icon name={icon} size={18} />
