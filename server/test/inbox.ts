@@ -20,6 +20,8 @@ export async function startInbox(port = 0) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of envelope.rcptTo) {

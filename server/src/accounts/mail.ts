@@ -14,7 +14,8 @@ const recipientRefused = z.object({
 
 function explain(cause: unknown): HttpError {
   if (recipientRefused.safeParse(cause).success) {
-    return new HttpError(400, 'undeliverable', "We can't send to that address. Please check it.");
+    const message = "We can't send to that address. Please check it.";
+    return new HttpError(400, 'undeliverable', message, { cause });
   }
   const message = "We couldn't send your code just now. Please try again in a minute.";
   return new HttpError(503, 'mail_down', message, { cause });

@@ -122,6 +122,10 @@ test('signing out revokes that token alone', async () => {
   expect(outcome(await website.call('GET', '/me'))).toBe('200');
 });
 
+test('the member is told when the mail server refuses their address', async () => {
+  expect(outcome(await ask('ada@fernhour.invalid'))).toBe('400 undeliverable');
+});
+
 test('while SMTP is down the member is told, and their tries cost them nothing', async (t) => {
   const port = await freePort();
   const cutOff = await startTestServer({ env: { SMTP_URL: `smtp://127.0.0.1:${port}` } });

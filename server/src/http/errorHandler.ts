@@ -27,8 +27,9 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message } = explain(error);
-  if (statusCode >= 500) {
+  const { statusCode, code, message, cause } = explain(error);
+  // Another service's refusal, such as the mail server's, may come from a wrong setting.
+  if (statusCode >= 500 || cause) {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ err: error, route }, 'A request failed');
   }

@@ -16,6 +16,7 @@ type ItemRequest = FastifyRequest<{ Params: { id: string; contentId: string } }>
 const given = sql.placeholder;
 const asked = (field: string) => sql.raw(`(asked->>'${field}')::uuid`);
 
+/** A field of the request in SQL: a statement's own parameter, or one caller's in a batch. */
 type Entry = typeof given | typeof asked;
 
 const thePlaylist = (entry: Entry) =>
@@ -24,21 +25,21 @@ const thePlaylist = (entry: Entry) =>
 const applied = (entry: Entry) => sql<boolean>`exists (
   select from applied_writes where user_id = ${entry('userId')} and key = ${entry('key')})`;
 
+const orderedPositions = sql<Positions>`(
+  select coalesce(json_object_agg(content_id, position order by position), '{}')
+  from playlist_items as item
+  where item.user_id = playlists.user_id and item.playlist_id = playlists.id)`;
+
+const isPublished = sql<boolean | null>`(
+  select published from content_items as item where item.id = ${asked('contentId')})`;
+
 function playlistReader(db: Database) {
   const found = db
     .select({
       revision: playlists.revision,
-      positions: sql<Positions>`(
-        select coalesce(json_object_agg(content_id, position order by position), '{}')
-        from playlist_items as item
-        where item.user_id = playlists.user_id and item.playlist_id = playlists.id)`.as(
-        'positions',
-      ),
+      positions: orderedPositions.as('positions'),
       applied: applied(asked).as('applied'),
-      published: sql<boolean | null>`(
-        select published from content_items as item where item.id = ${asked('contentId')})`.as(
-        'published',
-      ),
+      published: isPublished.as('published'),
     })
     .from(playlists)
     .where(thePlaylist(asked))

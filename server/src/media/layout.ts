@@ -9,7 +9,7 @@ import { capQuality, type AssetKind, type VideoQuality } from '@fernhour/domain'
 export const AUDIO_FILE = 'audio.m4a';
 
 export const COVER_WIDTHS = { list: 480, detail: 1280 } as const;
-export type CoverSize = keyof typeof COVER_WIDTHS;
+type CoverSize = keyof typeof COVER_WIDTHS;
 
 export const assetDir = (mediaDir: string, asset: { id: string; kind: AssetKind }): string =>
   join(mediaDir, asset.kind === 'cover' ? 'covers' : 'streams', asset.id);
