@@ -21,7 +21,6 @@ const readSheet = <Row>(name: string) =>
 export const readSheets = () => ({
   items: readSheet<ItemRow>('items'),
   recipes: readSheet<RecipeRow>('recipes'),
-  affirmations: readSheet<Cells<'date' | 'text'>>('affirmations'),
   trainers: readSheet<Cells<'name' | 'bio' | 'photo'>>('trainers'),
 });
 

@@ -1,3 +1,4 @@
+import { countOf } from '@fernhour/domain';
 import { DATE_ORDERS, readDate, tally, type ImportReport } from '@fernhour/domain/ingest';
 import { format, parseISO } from 'date-fns';
 import { Card } from '../ui/Card';
@@ -54,10 +55,12 @@ function Tally({ report }: { report: ImportReport }) {
 }
 
 export function DryRun({ report }: { report: ImportReport }) {
-  const { tab, dateOrder } = useImport();
+  const { tab, dateOrder, folder } = useImport();
   const isBusy = useIsBusy();
-  const { kind, tabs, ambiguousDate, notes } = report;
+  const { kind, tabs, ambiguousDate, notes, missingFiles } = report;
   const isAsking = ambiguousDate !== null && !dateOrder;
+  const needsFolder = missingFiles > 0 && folder.size === 0;
+  const isComplete = !isAsking && !needsFolder;
   return (
     <>
       <Card title="Dry run" description={`A sheet of ${kind}. Nothing has been saved yet.`}>
@@ -74,7 +77,12 @@ export function DryRun({ report }: { report: ImportReport }) {
             {ambiguousDate && <DateQuestion date={ambiguousDate} />}
           </div>
         )}
-        {!isAsking && (
+        {needsFolder && (
+          <Notice title="Now add the media folder">
+            The sheet names {countOf(missingFiles, 'file')} that the library does not have yet.
+          </Notice>
+        )}
+        {isComplete && (
           <>
             <Tally report={report} />
             {notes.length > 0 && (
@@ -88,7 +96,7 @@ export function DryRun({ report }: { report: ImportReport }) {
           </>
         )}
       </Card>
-      {!isAsking && (
+      {isComplete && (
         <>
           <Remarks
             title="Errors"

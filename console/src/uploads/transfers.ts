@@ -70,7 +70,9 @@ async function transfer(asset: Asset, file: File, signal: AbortSignal): Promise<
   const failure = await sendBytes(id, file, signal).then(() => 0, statusOf);
   const arrived = !signal.aborted && (await hasArrived(asset, file).catch(() => false));
   const problem =
-    failure === 507 ? DISK_FULL : 'The upload stopped. Check your connection, then resume it.';
+    failure === 507
+      ? DISK_FULL
+      : 'The upload stopped. Check your connection and that the file has not been moved, then try again.';
   useTransfers.setState({ [id]: arrived ? undefined : { file, sent: sent(), problem } });
   return arrived;
 }

@@ -62,7 +62,8 @@ export const assetSchema = z.object({
 export type Asset = z.infer<typeof assetSchema>;
 
 export function formatBytes(bytes: number): string {
-  const [size, unit] = bytes >= 1e9 ? [1e9, 'GB'] : bytes >= 1e6 ? [1e6, 'MB'] : [1e3, 'kB'];
+  if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} kB`;
+  const [size, unit] = bytes < 1e9 ? [1e6, 'MB'] : [1e9, 'GB'];
   return `${Number((bytes / size).toFixed(1))} ${unit}`;
 }
 

@@ -33,6 +33,8 @@ function indexByName<File extends { fileName: string }>(files: File[]) {
 
 /** Matches the file names in a sheet to the folder that came with it and to earlier uploads. */
 export class FileMatcher {
+  /** The names that neither the folder nor the library could supply. */
+  readonly missing = new Set<string>();
   private readonly byId: Map<string, KnownAsset>;
   private readonly bySource: Map<string | null, KnownAsset>;
   private readonly inLibrary;
@@ -88,6 +90,7 @@ export class FileMatcher {
     const named = this.inLibrary(name, kind).filter((asset) => asset.kind === kind);
     const found = named.length === 1 ? named[0] : named.find(({ id }) => id === currentId);
     if (found) return found;
+    this.missing.add(pathKey(name));
     const count = named.length ? 'Several earlier uploads are' : 'No file is';
     throw new CellError(`${count} called ${quoted(name)}. Add the folder that holds it`);
   }

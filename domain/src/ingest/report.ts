@@ -60,6 +60,8 @@ export const importReportSchema = z.object({
   notes: z.array(z.string()),
   /** The folder's files that the sheet names. */
   files: z.array(z.object({ path: z.string(), kind: z.enum(ASSET_KINDS), uploaded: z.boolean() })),
+  /** How many files the sheet names that are nowhere to be found. Each is also an error. */
+  missingFiles: z.int(),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 

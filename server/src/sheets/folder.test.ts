@@ -95,6 +95,18 @@ test('a file that has failed is a warning, so that it does not hold up the rest'
   });
 });
 
+test('a cover that has failed does not replace a good one', async () => {
+  const good = await editor.convert('cover', await picture().png().toBuffer());
+  await server.addItem({ coverId: good.id });
+  await editor.convert('cover', recording, 'new.png', 1);
+  const { warnings } = await editor.apply(
+    'title,type,cover\nQuiet Morning,Meditation,new.png',
+    folderOf(['new.png']),
+  );
+  expect(warnings).toHaveLength(1);
+  expect(await all(contentItems)).toMatchObject([{ coverId: good.id }]);
+});
+
 test('the operator’s command makes a dry run, and then imports a sheet with its folder', async () => {
   const folder = join(server.env.MEDIA_DIR, 'desk');
   const sheet = join(folder, 'items.csv');

@@ -107,6 +107,7 @@ export async function importSheet(
         kind,
         applied,
         files,
+        missingFiles: links.files.missing.size,
         tabs: sheet.tabs,
         ambiguousDate: dates.ambiguous ?? null,
         changes: writes.map(({ row, title, action, cells }) => ({ row, title, action, cells })),

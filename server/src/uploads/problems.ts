@@ -7,6 +7,9 @@ export class BadFile extends Error {}
 /** The server is at fault, so the upload is kept for Retry. The message is for an editor. */
 export class ServerTrouble extends Error {}
 
+/** FFmpeg was stopped from outside, as when the whole service is restarted. */
+export class Interrupted extends Error {}
+
 export function unreadable(kind: AssetKind, cause?: unknown): BadFile {
   const { noun, extensions } = UPLOADS[kind];
   const formats = extensions.slice(0, 2).map((extension) => extension.toUpperCase());

@@ -10,7 +10,7 @@ import { convertAudio } from './convert/audio';
 import { convertCover } from './convert/cover';
 import { convertVideo } from './convert/video';
 import { removeAll, removeSource, sourcePath, workDir } from './folders';
-import { BadFile, ServerTrouble } from './problems';
+import { BadFile, Interrupted, ServerTrouble } from './problems';
 import { queueAssets } from './queue';
 import { assets, type AssetRow } from './tables';
 
@@ -117,6 +117,8 @@ export async function processAsset(
       await queueAssets(db, held);
       return;
     }
+    // Once its heartbeat has stopped, it is rescued like a dead worker's run.
+    if (err instanceof Interrupted) return log.warn({ err, assetId: id }, 'FFmpeg was stopped');
     const retryable = !(err instanceof BadFile);
     log[retryable ? 'error' : 'info']({ err, assetId: id }, 'An upload could not be processed');
     await settle(context, held, outDir, { status: 'failed', problem: explain(err), retryable });

@@ -31,12 +31,12 @@ async function runWorker() {
 }
 
 /** A PATH whose FFmpeg leaves a partial file and then waits until the test is over. */
-async function stallingPath() {
+async function stallingPath(instead = '') {
   const bin = join(server.env.MEDIA_DIR, 'bin');
   await mkdir(bin);
   await writeFile(
     join(bin, 'ffmpeg'),
-    '#!/bin/sh\ntouch partial\nwhile [ -e "$0" ]; do sleep 0.2; done\n',
+    `#!/bin/sh\ntouch partial\n${instead}\nwhile [ -e "$0" ]; do sleep 0.2; done\n`,
     { mode: 0o755 },
   );
   onTestFinished(() => rm(bin, { recursive: true }));
@@ -90,6 +90,17 @@ test('a run that was given up for dead stops, and spoils nothing of its successo
   await Promise.all([editor.process(id), late]);
   expect((await editor.look(id)).status).toBe('ready');
   expect(await editor.filesOf(id)).toEqual(['streams/ID/audio.m4a']);
+});
+
+test('a run whose FFmpeg is killed is done again', async () => {
+  const id = await editor.upload('audio', recording);
+  vi.stubEnv('PATH', await stallingPath('kill $$'));
+  await editor.process(id);
+  vi.unstubAllEnvs();
+
+  await silence(id);
+  await rescueAssets(context);
+  expect((await editor.process(id)).status).toBe('ready');
 });
 
 test('a file that keeps killing workers fails, with Retry', async () => {

@@ -20,7 +20,8 @@ export function readFile(
     warn(`${quoted(cell)} is not in the folder, so the earlier upload of that name is used`);
   }
   if (asset.problem) warn(`${asset.fileName}: ${asset.problem}`);
-  return asset.id;
+  // Unlike media, a new cover takes the old one's place at once.
+  return kind === 'cover' && asset.problem && currentId ? currentId : asset.id;
 }
 
 export const titleColumn = (example: string, aliases: string[]): Column<{ title: string }> => ({

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import type { AssetKind } from '@fernhour/domain';
 import { DISK_FULL } from '@fernhour/domain/ingest';
-import { ServerTrouble, unreadable } from '../problems';
+import { Interrupted, ServerTrouble, unreadable } from '../problems';
 
 /** One uploaded file on its way to becoming an asset's files. */
 export interface Conversion {
@@ -16,6 +16,9 @@ export interface Conversion {
 // Containers that hold their own data. Playlists and scripts, which name other files, are left out.
 const FORMATS = 'mov,matroska,mp3,wav,w64,flac,ogg,aac,aiff,caf,avi,asf,mpegts,mxf';
 
+/** How FFmpeg exits on a signal that it catches. */
+const SIGNALLED = 255;
+const STALL_MS = 15 * 60_000;
 const LOG_TAIL = 8000;
 const DAMAGE =
   /Invalid data|Error while decoding|error rate|codec parameters|[Dd]ecoder.* not found|no decoder/;
@@ -46,6 +49,8 @@ export async function runTool(
   let log = '';
   let diskFull = false;
   let failure: NodeJS.ErrnoException | undefined;
+  const stall = setTimeout(() => child.kill('SIGKILL'), STALL_MS);
+  child.stdout.on('data', () => stall.refresh());
   child.on('error', (error) => (failure = error));
   createInterface(child.stdout).on('line', onLine);
   createInterface(child.stderr).on('line', (line) => {
@@ -53,6 +58,7 @@ export async function runTool(
     log = `${log}${line}\n`.slice(-LOG_TAIL);
   });
   const code = await new Promise((resolve) => child.on('close', resolve));
+  clearTimeout(stall);
 
   if (failure?.code === 'ENOENT') {
     throw new ServerTrouble(
@@ -61,7 +67,7 @@ export async function runTool(
   }
   if (failure) throw failure;
   if (diskFull) throw new ServerTrouble(DISK_FULL);
-  if (code === null) throw new Error(`${program} was killed:\n${log}`);
+  if (code === null || code === SIGNALLED) throw new Interrupted(log);
   return { ok: code === 0, log };
 }
 
