@@ -152,6 +152,9 @@ test("one account's things are never shown to the next or sent as it, in any tab
   await makePlaylist(other, 'Unsent');
 
   await open(page, 'Settings');
+  const lastTry = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/signout'),
+  );
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(other, 'Look around')).toBeVisible();
@@ -159,6 +162,7 @@ test("one account's things are never shown to the next or sent as it, in any tab
     /"Private"|@fernhour\.test/,
   );
 
+  await lastTry;
   await reconnect();
   await signInByCode(page, stage, second.email);
   await open(other, 'Playlists');

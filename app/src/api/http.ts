@@ -18,6 +18,8 @@ export function createClient(
   const http = axios.create({
     baseURL: `${origin}/api`,
     timeout: 15_000,
+    // There are no cookies, and looking for one holds a request back until after the next render.
+    withXSRFToken: false,
     transitional: { clarifyTimeoutError: true },
   });
   http.interceptors.response.use(requireJson, (error: unknown) => {

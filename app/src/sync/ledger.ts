@@ -30,7 +30,7 @@ export function createLedger(user: User, options: OutboxOptions) {
   async function confirm(snapshot: Snapshot, done: readonly Entry[] = []) {
     confirmed = snapshot;
     if (done.length === 0) replay();
-    if (loaded && caching) await cache.write({ snapshot, settled: done.map(({ id }) => id) });
+    if (caching) await cache.write({ snapshot, loaded, settled: done.map(({ id }) => id) });
     if (done.length === 0) return;
     await outbox.remove(done);
     replay();
@@ -38,7 +38,7 @@ export function createLedger(user: User, options: OutboxOptions) {
 
   return {
     shown: () => shown,
-    /** False until the server has been heard, in this launch or an earlier one. */
+    /** False until the server's state has been fetched, in this launch or an earlier one. */
     loaded: () => loaded,
     pending: outbox.entries,
     eraseOutbox: outbox.erase,
@@ -53,7 +53,7 @@ export function createLedger(user: User, options: OutboxOptions) {
       const news = await cache.readNews();
       if (news) {
         confirmed = news.snapshot;
-        loaded = true;
+        loaded = news.loaded;
         const leftOver = outbox.entries().filter(({ id }) => news.settled.includes(id));
         if (leftOver.length > 0) await outbox.remove(leftOver);
       }

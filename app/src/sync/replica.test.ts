@@ -103,6 +103,14 @@ test.each([0, 1, 2, 3])(
   },
 );
 
+test('a write accepted before the first sync still shows after a restart', async () => {
+  const storage = memoryStorage();
+  (await launch(storage)).write([favourite('a')]);
+  await pass();
+  const app = await launch(storage, { online: false });
+  expect([app.favourites(), app.state().unsent, app.state().status]).toEqual([['a'], 0, 'loading']);
+});
+
 test('writes keep their order across a restart when the clock has gone back', async () => {
   const storage = memoryStorage();
   (await launch(storage, { online: false })).write([favourite('a')]);
@@ -141,7 +149,7 @@ test("the first release's storage opens, and what cannot be read is left alone",
   const disk = new Map([
     [
       `library:${user.id}`,
-      `{"version":1,"settled":[],"snapshot":${JSON.stringify(aSnapshot(user))}}`,
+      `{"version":1,"loaded":true,"settled":[],"snapshot":${JSON.stringify(aSnapshot(user))}}`,
     ],
     [`outbox:${user.id}:1`, '{"id":"1","order":1,"op":{"kind":"journal.save"}}'],
     [`outbox:${user.id}:2`, '{"id":"2","ord'],

@@ -6,6 +6,8 @@ const VERSION = 1;
 
 interface Cached {
   snapshot: Snapshot;
+  /** False while the snapshot holds only this device's accepted writes. */
+  loaded: boolean;
   /** Outbox entries that the snapshot already accounts for, in case a kill left them in storage. */
   settled: string[];
 }
