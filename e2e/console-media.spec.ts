@@ -1,32 +1,35 @@
-import { formatClock, type SignedMedia } from '@fernhour/domain';
+import { formatClock } from '@fernhour/domain';
 import { clip, picture } from '@fernhour/server/test/media';
 import type { Locator } from '@playwright/test';
 import { addItem, choose, field, press, save, test, upload } from './support/console';
 import { expect } from './support/fixtures';
-import { button } from './support/steps';
+import { watchMedia } from './support/media';
+import { playheadPasses } from './support/player';
+import { button, heading } from './support/steps';
 
 const PROCESSING = { timeout: 90_000 };
 
 const heightOf = (video: Locator) =>
   video.evaluate((element: HTMLVideoElement) => element.videoHeight);
 
-test('an uploaded video gets markers, is published, found and hidden', async ({
+test('an editor publishes a video, a member plays it at two qualities, and hiding ends that', async ({
   page,
   context,
   stage,
   editor,
 }) => {
+  test.slow();
   await page.goto('/console/items/new');
   await field(page, 'Title').fill('Kestrel Warm-Up');
   await choose(page, 'Type', 'Warm-up');
-  await upload(page, 'Recording', 'kestrel.mp4', await clip('1280x720', 20));
+  await upload(page, 'Recording', 'kestrel.mp4', await clip('1280x720', 90));
   await upload(page, 'Cover', 'kestrel.png', await picture().png().toBuffer());
-  await expect(field(page, 'Length')).toHaveValue('0:20', PROCESSING);
+  await expect(field(page, 'Length')).toHaveValue('1:30', PROCESSING);
 
   const preview = page.getByLabel('Video preview');
   await expect.poll(() => heightOf(preview), PROCESSING).toBeGreaterThan(0);
   for (const [second, exercise] of [
-    [15, 'Side steps'],
+    [75, 'Side steps'],
     [0, 'Arm circles'],
   ] as const) {
     await preview.evaluate((video: HTMLVideoElement, to) => (video.currentTime = to), second);
@@ -38,25 +41,34 @@ test('an uploaded video gets markers, is published, found and hidden', async ({
   await save(page);
   await expect(page.getByRole('region', { name: 'History' })).toContainText(editor.email);
 
-  const member = await stage.addMember();
+  const member = await stage.addMember({ videoQuality: '480' });
   const path = `/content/${page.url().split('/').at(-1)}`;
   expect(await member.api('GET', path)).toMatchObject({
     segments: [
       { startSec: 0, label: 'Arm circles' },
-      { startSec: 15, label: 'Side steps' },
+      { startSec: 75, label: 'Side steps' },
     ],
   });
 
   const app = await context.newPage();
+  await watchMedia(app);
   await member.signIn(app);
   await app.goto('/search');
   await app.getByRole('searchbox').fill('kestrel');
   await button(app, /^Kestrel Warm-Up/).click();
-  await expect(button(app, 'Play')).toBeVisible();
-  for (const quality of [480, 720]) {
-    const { url } = await member.api<SignedMedia>('GET', `${path}/media?quality=${quality}`);
-    expect(await (await fetch(url)).text()).toMatch(new RegExp(`RESOLUTION=\\d+x${quality},`));
-  }
+  await button(app, 'Play').click();
+  await playheadPasses(app, 0);
+  await expect(heading(app, 'Arm circles')).toBeVisible();
+  const video = app.locator('video');
+  expect(await heightOf(video)).toBe(480);
+
+  await button(app, /^Video quality/).press('Enter');
+  await app.getByRole('radio', { name: /^720p/ }).click();
+  await expect.poll(() => heightOf(video)).toBe(720);
+  await playheadPasses(
+    app,
+    await video.evaluate((element: HTMLVideoElement) => element.currentTime + 1),
+  );
   await app.close();
 
   await page.getByRole('switch', { name: 'Published' }).press('Space');
