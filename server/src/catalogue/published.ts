@@ -9,13 +9,13 @@ import { affirmations, breathPatterns, contentItems, recipes, trainers } from '.
 const readyPicture = (pictureId: Column) =>
   and(eq(assets.id, pictureId), eq(assets.status, 'ready'));
 
-const listedFields = ({ id, title, free, published }: typeof contentItems | typeof recipes) => ({
-  id,
-  title,
-  free,
-  published,
-  coverId: assets.id,
-});
+const shownPicture = (table: { earlierPictureId: Column }) =>
+  sql<string | null>`coalesce(${assets.id}, ${table.earlierPictureId})`;
+
+function listedFields(table: typeof contentItems | typeof recipes) {
+  const { id, title, free, published } = table;
+  return { id, title, free, published, coverId: shownPicture(table) };
+}
 
 const covers = (publicUrl: string, coverId: string | null) => ({
   coverUrl: coverId && coverUrl(publicUrl, coverId, 'detail'),
@@ -68,7 +68,12 @@ async function readRecipes(tx: Transaction, publicUrl: string): Promise<Recipe[]
 
 async function readTrainers(tx: Transaction, publicUrl: string): Promise<Trainer[]> {
   const rows = await tx
-    .select({ id: trainers.id, name: trainers.name, bio: trainers.bio, photoId: assets.id })
+    .select({
+      id: trainers.id,
+      name: trainers.name,
+      bio: trainers.bio,
+      photoId: shownPicture(trainers),
+    })
     .from(trainers)
     .leftJoin(assets, readyPicture(trainers.photoId))
     .orderBy(trainers.name);

@@ -37,8 +37,14 @@ const edited = () => ({
   updatedAt: instantNow(),
 });
 
-const listed = () => ({
+const pictured = () => ({
   ...edited(),
+  /** Shown while the cover or photo that replaced it is being made, or if that one fails. */
+  earlierPictureId: assetId(),
+});
+
+const listed = () => ({
+  ...pictured(),
   title: text().notNull(),
   coverId: assetId(),
   free: boolean().notNull().default(false),
@@ -48,7 +54,7 @@ const listed = () => ({
 export const trainers = pgTable(
   'trainers',
   {
-    ...edited(),
+    ...pictured(),
     name: text().notNull(),
     bio: text().notNull().default(''),
     photoId: assetId(),

@@ -1,6 +1,7 @@
 import type { ChangePage, ChangeQuery } from '@fernhour/domain/editor';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { inBatches } from '../db/batches';
 import type { Queryable } from '../db/connect';
 import { changes } from './tables';
 
@@ -11,19 +12,15 @@ export type NewChange = Pick<
   'kind' | 'subjectId' | 'title' | 'action' | 'fields'
 >;
 
-// PostgreSQL takes at most 65,535 parameters in a statement.
-const ROWS_PER_INSERT = 1000;
-
 /** Call it in the transaction that makes the changes. */
 export async function recordChanges(
   db: Queryable,
   author: Author,
   made: NewChange[],
 ): Promise<void> {
-  for (let start = 0; start < made.length; start += ROWS_PER_INSERT) {
-    const rows = made.slice(start, start + ROWS_PER_INSERT);
-    await db.insert(changes).values(rows.map((change) => ({ ...change, ...author })));
-  }
+  await inBatches(made, (batch) =>
+    db.insert(changes).values(batch.map((change) => ({ ...change, ...author }))),
+  );
 }
 
 const PAGE_SIZE = 50;
@@ -44,12 +41,10 @@ export async function listChanges(
     )
     .orderBy(desc(changes.id))
     .limit(PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map(({ change: { userId, at, ...change }, email }) => ({
-      ...change,
-      at: at.toISOString(),
-      email,
-    }));
+  const items = rows.slice(0, PAGE_SIZE).map(({ change: { userId, at, ...change }, email }) => ({
+    ...change,
+    at: at.toISOString(),
+    email,
+  }));
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
 }

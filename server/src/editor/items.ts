@@ -12,6 +12,7 @@ import { breathPatterns, contentItems, trainers } from '../catalogue/tables';
 import type { Transaction } from '../db/connect';
 import { HttpError } from '../http/errors';
 import { attachMedia } from '../uploads/attach';
+import { keepEarlierPicture } from '../uploads/pictures';
 import { assets } from '../uploads/tables';
 import { holdFile, holdPicture } from './files';
 import { listItems, newestMediaId, sharedColumns } from './itemRows';
@@ -94,7 +95,10 @@ export const itemSubject: Publishable<ItemInput, ItemRow> = {
     await tx
       .insert(contentItems)
       .values({ id, ...set })
-      .onConflictDoUpdate({ target: contentItems.id, set });
+      .onConflictDoUpdate({
+        target: contentItems.id,
+        set: { ...set, ...keepEarlierPicture(contentItems) },
+      });
     await tx.delete(breathPatterns).where(eq(contentId, id));
     if (breathPattern) await tx.insert(breathPatterns).values({ contentId: id, ...breathPattern });
   },

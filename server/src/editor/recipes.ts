@@ -6,6 +6,7 @@ import {
 } from '@fernhour/domain/editor';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { recipes } from '../catalogue/tables';
+import { keepEarlierPicture } from '../uploads/pictures';
 import { holdPicture, picture, pictureColumns, pictured } from './files';
 import type { Publishable } from './publishing';
 
@@ -52,5 +53,5 @@ export const recipeSubject: Publishable<RecipeInput, RecipeRow> = {
     tx
       .insert(recipes)
       .values({ id, ...set })
-      .onConflictDoUpdate({ target: recipes.id, set }),
+      .onConflictDoUpdate({ target: recipes.id, set: { ...set, ...keepEarlierPicture(recipes) } }),
 };

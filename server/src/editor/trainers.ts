@@ -6,6 +6,7 @@ import {
 } from '@fernhour/domain/editor';
 import { count, eq } from 'drizzle-orm';
 import { contentItems, trainers } from '../catalogue/tables';
+import { keepEarlierPicture } from '../uploads/pictures';
 import { holdPicture, picture, pictureColumns, pictured } from './files';
 import type { Subject } from './records';
 
@@ -50,5 +51,8 @@ export const trainerSubject: Subject<TrainerInput, TrainerRow> = {
     tx
       .insert(trainers)
       .values({ id, ...set })
-      .onConflictDoUpdate({ target: trainers.id, set }),
+      .onConflictDoUpdate({
+        target: trainers.id,
+        set: { ...set, ...keepEarlierPicture(trainers) },
+      }),
 };

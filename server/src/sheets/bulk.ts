@@ -2,20 +2,9 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { affirmations, contentItems, recipes } from '../catalogue/tables';
 import type { Queryable } from '../db/connect';
+import { keepEarlierPicture } from '../uploads/pictures';
 
 type Edited = typeof contentItems | typeof recipes | typeof affirmations;
-
-// PostgreSQL takes at most 65,535 parameters in a statement.
-const BATCH_ROWS = 500;
-
-export async function inBatches<Row>(
-  rows: Row[],
-  store: (batch: Row[]) => Promise<unknown>,
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    await store(rows.slice(start, start + BATCH_ROWS));
-  }
-}
 
 /** Adds the rows, or writes their fields over the stored rows of the same ids as a new version. */
 export async function upsertAll<Table extends Edited>(
@@ -34,6 +23,7 @@ export async function upsertAll<Table extends Edited>(
       target: target.id,
       set: {
         ...Object.fromEntries(given),
+        ...('coverId' in target && keepEarlierPicture(target)),
         version: sql`${target.version} + 1`,
         updatedAt: sql`now()`,
       },

@@ -10,9 +10,9 @@ import {
 } from '@fernhour/domain/ingest';
 import { sql } from 'drizzle-orm';
 import { trainers } from '../catalogue/tables';
+import { inBatches } from '../db/batches';
 import type { Queryable } from '../db/connect';
 import { recordChanges, type Author } from '../editor/changes';
-import { inBatches } from './bulk';
 import { openSheet, type OpenSheet } from './open';
 import { loadLinks, withShelf, type Shelf } from './shelves';
 

@@ -1,11 +1,12 @@
 import { and, eq, gte, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
-import { contentItems, recipes, trainers } from '../catalogue/tables';
+import { contentItems } from '../catalogue/tables';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { enqueue } from '../jobs/queue';
 import { assetDir } from '../media/layout';
 import { swapInReadyMedia } from './attach';
 import { removeAll, removeSource, workDir } from './folders';
+import { PICTURE_COLUMNS, releaseEarlierPictures } from './pictures';
 import { queueAssets } from './queue';
 import { assets, type AssetRow } from './tables';
 
@@ -28,13 +29,9 @@ const hasNoJob = and(
 );
 
 const isUsed = sql`${assets.id} in (${sql.join(
-  [
-    contentItems.mediaId,
-    contentItems.pendingMediaId,
-    contentItems.coverId,
-    recipes.coverId,
-    trainers.photoId,
-  ].map((column) => sql`select ${column} from ${column.table} where ${column} is not null`),
+  [contentItems.mediaId, contentItems.pendingMediaId, ...PICTURE_COLUMNS].map(
+    (column) => sql`select ${column} from ${column.table} where ${column} is not null`,
+  ),
   sql` union all `,
 )})`;
 
@@ -56,6 +53,7 @@ export async function rescueAssets({ db, settings }: Context): Promise<void> {
 /** Deletes replaced media and abandoned uploads once nothing has referred to them for a while. */
 export async function sweepAssets(db: Database): Promise<void> {
   const { unusedSince } = assets;
+  await releaseEarlierPictures(db);
   await db
     .update(assets)
     .set({ unusedSince: null })
