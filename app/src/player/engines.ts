@@ -7,6 +7,5 @@ import { createVideoEngine } from './video/engine';
 const MAKERS = { audio: createAudioEngine, video: createVideoEngine, breath: createBreathEngine };
 
 /** Audio is made within the member's tap, which Safari needs before it allows any sound. */
-export async function createEngine(kind: PlayerKind, events: EngineEvents): Promise<Engine> {
-  return MAKERS[kind](events);
-}
+export const createEngine = (kind: PlayerKind, events: EngineEvents): Engine =>
+  MAKERS[kind](events);

@@ -53,18 +53,16 @@ export class Playback {
     this.publish({ problem: null, waiting: true });
     this.watchStall(false);
     try {
-      const [{ deadline, url, detail }] = await Promise.all([
-        early ?? fetchSource(this.item),
-        this.engine ?? this.startEngine(attempt),
-      ]);
+      const engine = (this.engine ??= createEngine(playerKindOf(this.item), this.events));
+      const { deadline, url, detail } = await (early ?? fetchSource(this.item));
       if (attempt !== this.attempt) return;
       this.deadline = deadline;
       this.stage = 'loading';
       this.publish({ detail, waiting: true });
       const { positionSec, playing } = usePlayer.getState();
       const { loop } = this.options;
-      this.engine?.load({ item: this.item, url, detail, positionSec, playing, loop });
-      this.engine?.setVolume?.(this.volume);
+      engine.load({ item: this.item, url, detail, positionSec, playing, loop });
+      engine.setVolume?.(this.volume);
     } catch (error) {
       if (attempt === this.attempt) this.fail(error);
     }
@@ -116,12 +114,6 @@ export class Playback {
     this.engine?.release();
     this.engine = null;
     return this.recorder.save();
-  }
-
-  private async startEngine(attempt: number): Promise<void> {
-    const engine = await createEngine(playerKindOf(this.item), this.events);
-    if (attempt === this.attempt) this.engine = engine;
-    else engine.release();
   }
 
   private readonly events: EngineEvents = {

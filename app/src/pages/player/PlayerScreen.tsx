@@ -1,9 +1,7 @@
 import { playerKindOf, type ContentSummary } from '@fernhour/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, useEffect } from 'react';
-import { View } from 'react-native';
+import { useEffect } from 'react';
 import { LightStatusBar } from '@components/LightStatusBar';
-import { Spinner } from '@components/ui/spinner';
 import { goBack } from '@navigation/navigate';
 import { setOnScreen } from '@player/controls';
 import { usePlayer } from '@player/state';
@@ -12,21 +10,11 @@ import { Rest } from './Rest';
 import { Summary } from './Summary';
 import { VIEWS } from './views';
 
-const loading = (
-  <View className="flex-1 items-center justify-center bg-night">
-    <Spinner size="large" color="accent" />
-  </View>
-);
-
 function Playing({ item }: { item: ContentSummary }) {
   const ending = usePlayer((state) => state.ending);
   const KindView = VIEWS[playerKindOf(item)];
   if (ending) return ending === 'rest' ? <Rest /> : <Summary item={item} />;
-  return (
-    <Suspense fallback={loading}>
-      <KindView item={item} />
-    </Suspense>
-  );
+  return <KindView item={item} />;
 }
 
 export default function PlayerScreen() {
