@@ -68,7 +68,7 @@ beforeEach(() => {
   useNetwork.setState({ online: true, cellular: false });
   sign.mockReset().mockImplementation(async (id) => ({
     url: `/${id}/${sign.mock.calls.length}`,
-    expiresAt: new Date(Date.now() + (durations.get(id) + 900) * 1000).toISOString(),
+    expiresAt: new Date(Date.now() + ((durations.get(id) ?? 0) + 900) * 1000).toISOString(),
   }));
 });
 

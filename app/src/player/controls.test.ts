@@ -1,5 +1,6 @@
 import { ApiError } from '@api/client';
 import { toast } from '@helper/toast';
+import { useAccount } from '@store/account';
 import { anItem } from '../../../domain/test/builders';
 import {
   buffered,
@@ -14,6 +15,7 @@ import {
 import { phone } from '../../test/nativePlayer';
 import { nextItem, pause, previousItem, resume, setOnScreen, setSleepTimer } from './controls';
 import { usePlayer } from './state';
+import { expectPlay } from './upNext';
 
 jest.mock('@helper/toast');
 
@@ -81,6 +83,18 @@ describe('a queue', () => {
     await settle();
     expect(phone.url).toBe(`/${second.id}/2`);
   });
+});
+
+test.each([
+  ['is used when it comes up', 'ada', 1],
+  ['is not used for another member', 'ben', 2],
+])('the address signed when Play went down %s', async (_, listener, address) => {
+  useAccount.setState({ user: { id: 'ada' } });
+  expectPlay(free);
+  useAccount.setState({ user: { id: listener } });
+  await start([free]);
+  expect(phone.url).toBe(`/${free.id}/${address}`);
+  expect(sign).toHaveBeenCalledTimes(address);
 });
 
 describe('the sleep timer', () => {

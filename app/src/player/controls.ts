@@ -15,7 +15,7 @@ import { refreshCatalogue } from '@store/catalogue';
 import { refreshLibrary } from '@store/library';
 import { Playback } from './playback';
 import { CLOSED, usePlayer, type Refusal } from './state';
-import { signAhead, takeSignedAhead } from './upNext';
+import { signNextInTime, takeSignedAhead } from './upNext';
 
 const { getState, setState } = usePlayer;
 
@@ -58,7 +58,7 @@ function open(index: number, earlier?: SessionCheckpoint): void {
     loop: loopsAt(queue, index),
     earlier: earlier?.contentId === item.id ? earlier : undefined,
     onProgress() {
-      signAhead();
+      signNextInTime();
       watchSilence();
     },
     onEnded() {

@@ -47,7 +47,7 @@ export class Playback {
   }
 
   /** Fetches a fresh source and carries on from the same position, playing or paused. */
-  async load(early?: Fetched): Promise<void> {
+  async load(early?: Promise<Fetched>): Promise<void> {
     const attempt = ++this.attempt;
     this.deadline = Infinity;
     this.publish({ problem: null, waiting: true });

@@ -1,34 +1,41 @@
-import { addressLasts, playerKindOf, type ContentSummary } from '@fernhour/domain';
+import { isPlayable, playerKindOf, type ContentSummary } from '@fernhour/domain';
+import { subscribedNow, useAccount } from '@store/account';
 import { fetchSource, type Fetched } from './source';
 import { usePlayer } from './state';
 
 const AHEAD_SEC = 30;
+const KEPT_MS = 60_000;
 
-let ahead: { item: ContentSummary; fetched?: Fetched } | null = null;
+let ahead: { key: string; askedAt: number; fetched?: Promise<Fetched> } | null = null;
 
-/** Signs the next recording before this one ends: a locked phone suspends an app that falls silent. */
-export function signAhead(): void {
+/** An address signed for one member is never used for the next. */
+const keyOf = (item: ContentSummary) => `${useAccount.getState().user?.id}/${item.id}`;
+
+const isAhead = (item: ContentSummary) =>
+  ahead?.key === keyOf(item) && Date.now() - ahead.askedAt < KEPT_MS;
+
+function signAhead(item: ContentSummary): void {
+  if (playerKindOf(item) !== 'audio' || isAhead(item)) return;
+  const request: typeof ahead = (ahead = { key: keyOf(item), askedAt: Date.now() });
+  request.fetched = fetchSource(item);
+  // The item asks again when its turn comes, and deals with the answer then.
+  request.fetched.catch(() => delete request.fetched);
+}
+
+/** A press lasts about as long as a round trip, so Play can start the signing when it goes down. */
+export function expectPlay(item: ContentSummary): void {
+  if (useAccount.getState().user && isPlayable(item, subscribedNow())) signAhead(item);
+}
+
+/** A locked phone suspends an app that falls silent, so the next item cannot wait for its address. */
+export function signNextInTime(): void {
   const { queue, index, item, positionSec } = usePlayer.getState();
   const next = queue[index + 1];
-  if (!item || !next || ahead?.item === next || playerKindOf(next) !== 'audio') return;
-  if (item.durationSec - positionSec > AHEAD_SEC) return;
-  const request: typeof ahead = (ahead = { item: next });
-  fetchSource(next).then(
-    (fetched) => (request.fetched = fetched),
-    // The item asks again when its turn comes, and deals with the answer then.
-    () => undefined,
-  );
+  if (item && next && item.durationSec - positionSec <= AHEAD_SEC) signAhead(next);
 }
 
-export function takeSignedAhead(item: ContentSummary): Fetched | undefined {
-  const fetched = ahead?.item === item ? ahead.fetched : undefined;
+export function takeSignedAhead(item: ContentSummary): Promise<Fetched> | undefined {
+  const fetched = isAhead(item) ? ahead?.fetched : undefined;
   ahead = null;
-  return fetched && addressLasts(fetched.deadline, item.durationSec, Date.now())
-    ? fetched
-    : undefined;
+  return fetched;
 }
-
-// An address signed for one queue, or one member, is never used for the next.
-usePlayer.subscribe(({ queue }, before) => {
-  if (queue !== before.queue) ahead = null;
-});
