@@ -1,18 +1,38 @@
+const { withAppBuildGradle } = require('expo/config-plugins');
+
+/** The stores refuse an upload unless this has gone up. */
+const BUILD = 1;
 const NIGHT_FERN = '#12312C';
 
 const server = process.env.EXPO_PUBLIC_API_URL;
 const linkHost = server?.startsWith('https://') ? new URL(server).host : undefined;
 
-/** @type {import('expo/config').ExpoConfig} */
+// Gradle raises this to the version that expo-video uses.
+const MEDIA3_UI = 'implementation("androidx.media3:media3-ui:1.9.0")';
+
+/**
+ * track-player's ExoPlayer 2 and expo-video's Media3 have layouts with the same names, and a video
+ * view crashes on ExoPlayer's. Android keeps those of the library that is listed first.
+ */
+const withMedia3First = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    const gradle = mod.modResults;
+    if (!gradle.contents.includes(MEDIA3_UI))
+      gradle.contents = gradle.contents.replace(/^dependencies \{/m, `$&\n    ${MEDIA3_UI}`);
+    return mod;
+  });
+
 module.exports = {
   name: 'Fernhour',
   slug: 'fernhour',
   scheme: 'fernhour',
   version: '1.0.0',
   icon: `${__dirname}/assets/icon.png`,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: 'app.fernhour',
+    buildNumber: String(BUILD),
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
@@ -20,6 +40,7 @@ module.exports = {
   },
   android: {
     package: 'app.fernhour',
+    versionCode: BUILD,
     adaptiveIcon: {
       foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
       monochromeImage: `${__dirname}/assets/adaptive-icon.png`,
@@ -32,6 +53,8 @@ module.exports = {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
     intentFilters: linkHost
       ? [
@@ -64,7 +87,12 @@ module.exports = {
       { icon: `${__dirname}/assets/notification-icon.png`, color: NIGHT_FERN },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // Background playback on Android is track-player's, which brings its own service.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-iap',
+    withMedia3First,
   ],
 };

@@ -12,3 +12,10 @@
   --font-strong: 'Jakarta600', system-ui, sans-serif;
   --font-heavy: 'Jakarta700', system-ui, sans-serif;
 }
+
+/* react-native-css has no font-variant-numeric. */
+@utility tabular-nums {
+  @media native {
+    -rn-font-variant: tabular-nums;
+  }
+}

@@ -27,6 +27,8 @@ export default plugin(
         colors: {
           ...rename(FIXED_COLORS, (name, value) => [name, value]),
           ...rename(THEME_COLORS.light, (name) => [name, `var(--${name})`]),
+          // react-native-css compiles pure black with an opacity to "#NaNNaNNaN".
+          black: '#010101',
         },
       },
     },

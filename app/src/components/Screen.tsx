@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import type { Measure } from '@constants/layout';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { Header, type HeaderProps } from './Header';
@@ -28,6 +28,7 @@ export function ScrollBody({ children, measure, footer }: ScrollBodyProps) {
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         contentContainerStyle={{
           flexGrow: 1,
           gap: 24,

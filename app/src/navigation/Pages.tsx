@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Platform } from 'react-native';
+import { restOrientation } from '@helper/orientation';
 import { subscribedNow, useAccount } from '@store/account';
 import { go, useTrail } from './navigate';
 import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from './routes';
@@ -54,6 +55,10 @@ export const Pages = memo(function Pages() {
     if (before.current === 'newcomer' && stage === 'member' && !subscribedNow()) go('Paywall');
     before.current = stage;
   }, [stage]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') restOrientation();
+  }, []);
 
   return (
     <Stack.Navigator

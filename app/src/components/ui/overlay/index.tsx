@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@hooks/useReducedMotion';
+import { Modal } from './Modal';
 
 export interface OverlayProps {
   open: boolean;
@@ -18,6 +20,9 @@ export function Overlay({
   align,
 }: OverlayProps & { align: 'center' | 'bottom' }) {
   const still = useReducedMotion();
+  const { top, bottom } = useSafeAreaInsets();
+  const margin =
+    align === 'center' ? { paddingTop: top + 20, paddingBottom: bottom + 20 } : { paddingTop: top };
   return (
     <Modal
       transparent
@@ -30,7 +35,8 @@ export function Overlay({
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={`flex-1 items-center ${align === 'center' ? 'justify-center p-5' : 'justify-end'}`}>
+          className={`flex-1 items-center ${align === 'center' ? 'justify-center px-5' : 'justify-end'}`}
+          style={margin}>
           <View
             className="absolute inset-0 bg-black/50"
             onStartShouldSetResponder={() => true}

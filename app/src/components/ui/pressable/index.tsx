@@ -3,8 +3,11 @@ import type { ComponentProps } from 'react';
 import { Pressable as NativePressable } from 'react-native';
 import { spaceKeyProps } from './spaceKey';
 
+// react-native-css warns when a component gains its first active: class after mounting.
 const look = tva({
-  variants: { disabled: { true: 'opacity-40', false: 'hover:opacity-90 active:opacity-75' } },
+  variants: {
+    disabled: { true: 'opacity-40 active:opacity-40', false: 'hover:opacity-90 active:opacity-75' },
+  },
 });
 
 export type PressableProps = ComponentProps<typeof NativePressable>;
