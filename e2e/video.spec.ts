@@ -109,11 +109,12 @@ test('Acceptance check 12: 18 minutes of a 20-minute workout complete it', async
   await playItem(page, stage, WORKOUT);
   await playheadPasses(page, 0);
   await setSpeed(page, 16);
-  // The page stops itself, since a busy test runner could be a minute of video late.
+  // The page slows and stops itself, since a busy test runner could be a minute of video late.
   await page.locator('video').evaluate(
     (element) =>
       new Promise((resolve) =>
         element.addEventListener('timeupdate', () => {
+          if (element.currentTime >= 17.5 * 60) element.playbackRate = 6;
           if (element.currentTime >= 18 * 60) resolve(element.pause());
         }),
       ),

@@ -7,13 +7,13 @@ export interface Tones {
 
 /** Loads the tones ahead, so that each sounds on its beat. The member's own music plays on. */
 export function loadTones(tones: number[]): Tones {
-  const mode = setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
   // Giving up the session after a tone would silence whatever the queue plays next.
   const options = { keepAudioSessionActive: true };
   const players = new Map(tones.map((tone) => [tone, createAudioPlayer(tone, options)]));
   return {
     async play(tone) {
-      await Promise.all([mode, players.get(tone)?.seekTo(0)]);
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+      await players.get(tone)?.seekTo(0);
       players.get(tone)?.play();
     },
     release() {

@@ -49,9 +49,9 @@ function wakeForMouseAndKeys() {
 
 /** Controls that lie over the picture leave while it plays. `surface` goes on the view round both. */
 export function useFading(): { shown: boolean; surface: ViewProps } {
-  const moving = usePlayer(({ playing }) => playing);
+  const playing = usePlayer((state) => state.playing);
   const screenReader = usePhoneScreenReader();
-  const fades = moving && !screenReader;
+  const fades = playing && !screenReader;
   const shown = useAttention(({ recent, holds }) => recent || holds > 0) || !fades;
 
   useEffect(wake, [fades]);
@@ -64,6 +64,7 @@ export function useFading(): { shown: boolean; surface: ViewProps } {
       return !shown;
     },
     onStartShouldSetResponder: () => fades,
+    onTouchMove: () => shown && wake(),
     onResponderRelease(event) {
       event.preventDefault();
       if (shown) rest();
