@@ -30,11 +30,12 @@ function ExerciseButton({ way }: { way: 'back' | 'forward' }) {
 }
 
 function Options({ fullScreen }: { fullScreen: FullScreen | null }) {
+  const title = usePlayer(({ label }) => label ?? 'Queue');
   const hasNext = usePlayer(({ queue, index }) => index < queue.length - 1);
   return (
     <View className="shrink flex-row flex-wrap items-center justify-center">
       <QualityMenu />
-      {hasNext && <Menu title="Up next" label="Up next" icon="list" Choices={QueueList} />}
+      {hasNext && <Menu title={title} label="Up next" icon="list" Choices={QueueList} />}
       {fullScreen && (
         <IconButton
           icon={fullScreen.on ? 'contract' : 'expand'}

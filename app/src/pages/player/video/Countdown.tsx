@@ -60,7 +60,7 @@ export function Countdown({ item, card, large, digits }: CountdownProps) {
             size={large ? 'xl' : 'md'}
             weight="semibold"
             tone="onNightMuted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
             className={align}>
             {next ? `Next: ${next}` : 'Last one'}

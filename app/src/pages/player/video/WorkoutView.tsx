@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cover } from '@components/Cover';
 import { PlayerHeader } from '@components/player/PlayerHeader';
 import { ProblemView } from '@components/player/ProblemView';
-import { Spinner } from '@components/ui/spinner';
+import { Heading } from '@components/ui/text';
 import { useScreenAwake } from '@hooks/useScreenAwake';
-import { usePlayer } from '@player/state';
+import { usePlayer, type Problem } from '@player/state';
 import { usePicture } from '@player/video/picture';
 import { Controls } from './Controls';
 import { Countdown } from './Countdown';
@@ -31,12 +31,20 @@ function Stage({ item }: { item: ContentSummary }) {
           <Cover url={item.coverUrl} className="flex-1 opacity-40" />
         </View>
       )}
-      {waiting && (
-        <View className="rounded-full bg-black/60 p-3">
-          <Spinner size="large" color="onNight" />
-        </View>
-      )}
     </>
+  );
+}
+
+function Stopped({ item, problem }: { item: ContentSummary; problem: Problem }) {
+  return (
+    <View className="w-full max-w-md gap-3 self-center">
+      <Heading level={1} size="xl" tone="onNight" className="text-center">
+        {item.title}
+      </Heading>
+      <View className="rounded-xl bg-night">
+        <ProblemView problem={problem} />
+      </View>
+    </View>
   );
 }
 
@@ -47,12 +55,8 @@ export default function WorkoutView({ item }: { item: ContentSummary }) {
   const fullScreen = useFullScreen();
   useScreenAwake(usePlayer((state) => state.playing));
 
-  const countdown = !problem && <Countdown item={item} card={over} large={large} digits={digits} />;
-  const controls = problem ? (
-    <ProblemView problem={problem} />
-  ) : (
-    <Controls durationSec={item.durationSec} {...{ fullScreen, inline, large }} />
-  );
+  const countdown = <Countdown item={item} card={over} large={large} digits={digits} />;
+  const controls = <Controls durationSec={item.durationSec} {...{ fullScreen, inline, large }} />;
 
   return (
     <View className="flex-1 overflow-hidden bg-night web:select-none">
@@ -75,10 +79,8 @@ export default function WorkoutView({ item }: { item: ContentSummary }) {
             bounces={false}
             style={{ marginTop: over ? 0 : pictureHeight, marginBottom: safe.bottom }}
             contentContainerClassName="w-full max-w-xl grow justify-center self-center px-5 pb-2">
-            {countdown && <View className="grow justify-center">{countdown}</View>}
-            <View className={problem ? 'w-full max-w-md self-center rounded-xl bg-night' : ''}>
-              {controls}
-            </View>
+            {!problem && <View className="grow justify-center">{countdown}</View>}
+            {problem ? <Stopped item={item} problem={problem} /> : controls}
           </ScrollView>
         </View>
       )}

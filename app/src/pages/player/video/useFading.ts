@@ -49,9 +49,9 @@ function wakeForMouseAndKeys() {
 
 /** Controls that lie over the picture leave while it plays. `surface` goes on the view round both. */
 export function useFading(): { shown: boolean; surface: ViewProps } {
-  const playing = usePlayer((state) => state.playing);
+  const moving = usePlayer(({ playing, waiting }) => playing && !waiting);
   const screenReader = usePhoneScreenReader();
-  const fades = playing && !screenReader;
+  const fades = moving && !screenReader;
   const shown = useAttention(({ recent, holds }) => recent || holds > 0) || !fades;
 
   useEffect(wake, [fades]);
