@@ -7,5 +7,9 @@ module.exports = function metroConfig(projectRoot) {
   config.cacheVersion += [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join(
     '',
   );
+  // On the website a module runs when it is first used, which shortens the first load.
+  config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  });
   return withNativewind(config, { disableTypeScriptGeneration: true });
 };

@@ -11,8 +11,9 @@ const loaders: (() => Promise<void>)[] = [];
  * A screen whose code loads on first use. React.lazy would remember a failed load for good, and
  * hold its fallback for 300 ms even when the code is already there.
  */
-export function lazyScreen<Props extends object>(
-  fetchCode: () => Promise<{ default: FunctionComponent<Props> }>,
+export function lazyScreen<Code, Props extends object>(
+  fetchCode: () => Promise<Code>,
+  pick: (code: Code) => FunctionComponent<Props>,
 ): FunctionComponent<Props> {
   const useCode = create<{ Loaded?: FunctionComponent<Props>; failed?: boolean }>(() => ({}));
 
@@ -20,7 +21,7 @@ export function lazyScreen<Props extends object>(
     if (useCode.getState().Loaded) return;
     useCode.setState({ failed: false });
     try {
-      useCode.setState({ Loaded: (await fetchCode()).default });
+      useCode.setState({ Loaded: pick(await fetchCode()) });
     } catch (error) {
       reportCrash(error);
       useCode.setState({ failed: true });

@@ -5,18 +5,21 @@ import { WhenLoaded } from '@components/library/WhenLoaded';
 import { Screen, ScrollBody } from '@components/Screen';
 import { StateView } from '@components/StateView';
 import { Button, IconButton } from '@components/ui/button';
+import { motion } from '@navigation/chunks';
+import { lazyScreen } from '@navigation/lazyScreen';
 import { goBack, openSection } from '@navigation/navigate';
 import type { ScreenProps } from '@navigation/routes';
 import { useLibrary } from '@store/library';
 import { placePlaylistItem } from '@store/writes';
 import { AddItemsSheet } from './AddItemsSheet';
-import { EntryList } from './EntryList';
 import { EntryOptions } from './EntryOptions';
 import { FilterField } from './FilterField';
 import { PlaylistOptions } from './PlaylistOptions';
 import { PlaylistSummary } from './PlaylistSummary';
 import { useEntries } from './useEntries';
 import { useMatcher } from './useMatcher';
+
+const EntryList = lazyScreen(motion, (code) => code.EntryList);
 
 function Contents({ playlist, onAdd }: { playlist: Playlist; onAdd: () => void }) {
   const { entries } = useEntries(playlist);

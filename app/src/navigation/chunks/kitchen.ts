@@ -1,0 +1,4 @@
+// Markdown and the quantity parser.
+export { CookScreen } from '@pages/recipe/CookScreen';
+export { RecipeScreen } from '@pages/recipe/RecipeScreen';
+export { ShoppingListScreen } from '@pages/shopping/ShoppingListScreen';
