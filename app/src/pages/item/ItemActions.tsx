@@ -8,6 +8,7 @@ import { ProgressBar } from '@components/ui/progress';
 import { Text } from '@components/ui/text';
 import { usePlay } from '@hooks/usePlay';
 import { usePlayer } from '@player/state';
+import { expectPlay } from '@player/upNext';
 import { useLibrary } from '@store/library';
 
 export function ItemActions({ item }: { item: ContentSummary }) {
@@ -26,6 +27,9 @@ export function ItemActions({ item }: { item: ContentSummary }) {
           className="flex-1"
           icon={locked ? 'lock-closed' : 'play'}
           label={locked ? 'Unlock' : resume ? 'Resume' : 'Play'}
+          onPressIn={() => expectPlay(item)}
+          // On the web, onPressIn comes 50 ms late.
+          onPointerDown={() => expectPlay(item)}
           onPress={() => play([item], { resume })}
         />
         <FavoriteButton itemKind="content" itemId={item.id} size={52} />
