@@ -14,7 +14,9 @@ DO $$
 DECLARE
   listed text;
 BEGIN
-  FOREACH listed IN ARRAY ARRAY['content_items', 'recipes', 'trainers', 'affirmations'] LOOP
+  FOREACH listed IN ARRAY
+    ARRAY['content_items', 'breath_patterns', 'recipes', 'trainers', 'affirmations']
+  LOOP
     EXECUTE format(
       'CREATE CONSTRAINT TRIGGER revise_catalogue AFTER INSERT OR UPDATE OR DELETE ON %I
        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION revise_catalogue()',
