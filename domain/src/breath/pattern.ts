@@ -3,14 +3,14 @@ import type { BreathPattern } from '../schemas/catalogue';
 const BREATH_PHASES = ['inhale', 'hold1', 'exhale', 'hold2'] as const;
 export type BreathPhase = (typeof BREATH_PHASES)[number];
 
-export interface BreathStep {
+interface BreathStep {
   phase: BreathPhase;
   /** From the start of its cycle. */
   startSec: number;
   lengthSec: number;
 }
 
-export interface BreathMoment {
+interface BreathMoment {
   phase: BreathPhase;
   /** Counted from 1. */
   cycle: number;

@@ -4,7 +4,7 @@ import type { Segment } from '../schemas/catalogue';
 const LANDING_SEC = 0.25;
 const RESTART_AFTER_SEC = 3;
 
-export interface WorkoutPlace {
+interface WorkoutPlace {
   /** Counted from 1. Zero, with no label, before the first marker. */
   number: number;
   label: string | null;

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { useLeadIn } from '@player/breath/engine';
 import { usePlayer } from '@player/state';
@@ -20,6 +20,11 @@ jest.mock('expo-screen-orientation');
 const navigation = { isFocused: () => true, addListener: () => () => {} };
 const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
 
+function hold(width, height) {
+  const size = { width, height, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
+
 async function open(KindView, fields) {
   const item = anItem(fields);
   usePlayer.setState({ queue: [item], item, detail: item, playing: true, positionSec: 0 });
@@ -33,34 +38,34 @@ async function open(KindView, fields) {
 
 beforeEach(() => {
   jest.useFakeTimers().clearAllMocks();
-  for (const call of [impactAsync, lockAsync, unlockAsync]) call.mockResolvedValue();
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  for (const call of [impactAsync, lockAsync]) call.mockResolvedValue();
+  hold(390, 844);
   forgetPicture();
 });
 
 describe('a workout on a phone', () => {
   const workout = { type: 'workout', title: 'Morning Mat', durationSec: 900, segments: [] };
 
-  test('turns a wide video on its side, stays awake, and lets go on leaving', async () => {
+  test('turns a wide video on its side, stays awake, and turns back on leaving', async () => {
     await open(WorkoutView, { ...workout, segments: [{ startSec: 0, label: 'Squats' }] });
     act(() => measurePicture({ width: 1920, height: 1080 }));
     expect(lockAsync).toHaveBeenCalledWith(OrientationLock.LANDSCAPE);
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Exercise 1: Squats');
 
-    act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
+    act(() => hold(844, 390));
     await settle();
     expect(screen.getByRole('button', { name: 'Leave full screen' })).toBeOnTheScreen();
-    expect(unlockAsync).not.toHaveBeenCalled();
+    expect(lockAsync).toHaveBeenCalledTimes(1);
     screen.unmount();
-    expect(unlockAsync).toHaveBeenCalled();
+    expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
   });
 
   test('leaves a tall video upright', async () => {
     await open(WorkoutView, workout);
     act(() => measurePicture({ width: 720, height: 1280 }));
     await settle();
-    expect(lockAsync).not.toHaveBeenCalled();
+    expect(lockAsync).not.toHaveBeenCalledWith(OrientationLock.LANDSCAPE);
     expect(screen.queryByRole('button', { name: /full screen/i })).toBeNull();
   });
 

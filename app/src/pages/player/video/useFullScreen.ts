@@ -1,7 +1,8 @@
-import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
+import { restOrientation, TABLET_FROM } from '@helper/orientation';
 import { usePicture } from '@player/video/picture';
 
 export interface FullScreen {
@@ -9,15 +10,9 @@ export interface FullScreen {
   toggle(): void;
 }
 
-/** Tablets stay as they are held. */
-const TABLET_FROM = 600;
-
 /** Outlives the view, so that someone who prefers to hold the phone upright says so once. */
 const useWanted = create(() => true);
 const toggle = () => useWanted.setState((wanted) => !wanted);
-
-// The system refuses in split screen, and the layout then follows the window as it is.
-const ignore = () => undefined;
 
 /** Turns a phone on its side for a wide video. Null where turning would gain nothing. */
 export function useFullScreen(): FullScreen | null {
@@ -28,9 +23,12 @@ export function useFullScreen(): FullScreen | null {
   const on = turns && wanted;
 
   useEffect(() => {
-    if (known) (on ? lockAsync(OrientationLock.LANDSCAPE) : unlockAsync()).catch(ignore);
+    if (!known) return;
+    // A refusal leaves the upright layout, which works too.
+    if (on) lockAsync(OrientationLock.LANDSCAPE).catch(() => undefined);
+    else restOrientation();
   }, [known, on]);
-  useEffect(() => () => void unlockAsync().catch(ignore), []);
+  useEffect(() => restOrientation, []);
 
   return turns ? { on, toggle } : null;
 }
