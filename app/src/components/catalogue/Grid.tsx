@@ -48,6 +48,8 @@ function Cells<Item extends { id: string }>({
         data={items}
         keyExtractor={idOf}
         numColumns={columns}
+        // The phones' default. The web's is double, and each keystroke would redraw all of it.
+        drawDistance={250}
         renderItem={renderItem}
         ListHeaderComponent={<View style={{ paddingHorizontal: HALF_GAP }}>{header}</View>}
         ListFooterComponent={<View style={{ paddingHorizontal: HALF_GAP }}>{footer}</View>}
