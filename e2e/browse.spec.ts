@@ -119,7 +119,7 @@ test('a workout shows its trainer, equipment, warm-up and cool-down', async ({
   await signIn({ subscription: 'none' });
   await page.goto(`/item/${workout.id}`);
 
-  await expect(page).toHaveTitle(`${workout.title} · Fernhour`);
+  await expect(heading(page, workout.title)).toBeVisible();
   for (const text of [workout.description, workout.equipment.join(', '), trainer.name, trainer.bio])
     await expect(page.getByText(text).first()).toBeVisible();
   await expect(button(page, /, Warm-up · .* min$/)).toBeVisible();

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenInsets } from '@hooks/useScreenInsets';
@@ -25,15 +24,12 @@ interface DetailLayoutProps {
 
 /** An item's or recipe's page: its cover under a rounded panel on a phone, and beside it where there is room. */
 export function DetailLayout({ item, kind, summary, children }: DetailLayoutProps) {
-  const navigation = useNavigation();
   const twoColumns = useTwoColumns();
   const coverHeight = Math.round(useWindowDimensions().height * 0.37);
   const [pastCover, setPastCover] = useState(false);
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const { side, bottom } = useScreenInsets();
-
-  useEffect(() => navigation.setOptions({ title: item.title }), [navigation, item.title]);
 
   const back = <IconButton icon="chevron-back" label="Back" variant="secondary" onPress={goBack} />;
   const intro = (
@@ -73,6 +69,8 @@ export function DetailLayout({ item, kind, summary, children }: DetailLayoutProp
         </View>
       )}
       <ScrollView
+        // Taps in a sheet pass through here, and would otherwise only close its keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setPastCover(nativeEvent.contentOffset.y > coverHeight - COVERED_HEIGHT)
