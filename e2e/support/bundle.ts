@@ -4,7 +4,7 @@ import { ROOT } from './sites';
 
 const COMMANDS = {
   app: 'npm exec -w dev -- expo export --platform web',
-  console: 'npm run build -w console',
+  release: 'npm run build',
 };
 
 const asked = process.argv.slice(2);
