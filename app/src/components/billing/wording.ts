@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { Entitlement, Plan, Store } from '@fernhour/domain';
 
 export const PLAN_NAMES: Record<Plan, string> = {
@@ -13,4 +12,8 @@ export const STORE_NAMES: Record<Store, string> = {
 };
 
 export const endDateOf = ({ expiresAt, updatedAt }: Entitlement): string =>
-  format(expiresAt ?? updatedAt, 'd MMMM yyyy');
+  new Date(expiresAt ?? updatedAt).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
