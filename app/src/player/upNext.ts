@@ -1,6 +1,6 @@
-import { isPlayable, playerKindOf, type ContentSummary } from '@fernhour/domain';
+import { isPlayable, type ContentSummary } from '@fernhour/domain';
 import { subscribedNow, useAccount } from '@store/account';
-import { fetchSource, type Fetched } from './source';
+import { fetchSource, videoQuery, type Fetched } from './source';
 import { usePlayer } from './state';
 
 const AHEAD_SEC = 30;
@@ -8,14 +8,15 @@ const KEPT_MS = 60_000;
 
 let ahead: { key: string; askedAt: number; fetched?: Promise<Fetched> } | null = null;
 
-/** An address signed for one member is never used for the next. */
-const keyOf = (item: ContentSummary) => `${useAccount.getState().user?.id}/${item.id}`;
+/** An address signed for one member or video quality is never used for another. */
+const keyOf = (item: ContentSummary) =>
+  JSON.stringify([useAccount.getState().user?.id, item.id, videoQuery()]);
 
 const isAhead = (item: ContentSummary) =>
   ahead?.key === keyOf(item) && Date.now() - ahead.askedAt < KEPT_MS;
 
 function signAhead(item: ContentSummary): void {
-  if (playerKindOf(item) !== 'audio' || isAhead(item)) return;
+  if (isAhead(item)) return;
   const request: typeof ahead = (ahead = { key: keyOf(item), askedAt: Date.now() });
   request.fetched = fetchSource(item);
   // The item asks again when its turn comes, and deals with the answer then.

@@ -26,6 +26,7 @@ export function Foot({ children }: { children: ReactNode }) {
       <ScrollView
         ref={scroller}
         bounces={false}
+        keyboardShouldPersistTaps="handled"
         onContentSizeChange={followGrowth}
         contentContainerStyle={{ gap: 16, paddingHorizontal: side + 4, paddingBottom: bottom }}>
         {children}
