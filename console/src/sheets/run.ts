@@ -30,8 +30,9 @@ function markUploaded(needed: Needed): void {
 }
 
 async function upload(needed: Needed): Promise<void> {
-  const file = useImport.getState().folder.get(needed.path);
-  if (!file || needed.uploaded || paused) return;
+  const source = useImport.getState().folder.get(needed.path);
+  if (!source || needed.uploaded || paused) return;
+  const file = new File([source], needed.fileName, { lastModified: source.lastModified });
   const asset = await offerFile(file, needed.kind);
   if (paused) return;
   useImport.setState(({ sending }) => ({ sending: [...sending, asset.id] }));

@@ -52,7 +52,7 @@ test('titles, tags and equipment are tidied', () => {
     tidy({
       title: ' Quiet\n Morning ',
       tags: ['Sleep', ' sleep'],
-      equipment: ['None', 'Mat', 'mat'],
+      equipment: ['None', 'No equipment needed', 'Bodyweight', 'Mat', 'mat'],
     }),
   ).toMatchObject({ title: 'Quiet Morning', tags: ['sleep'], equipment: ['Mat'] });
 });

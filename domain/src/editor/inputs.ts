@@ -30,6 +30,10 @@ const distinct = (entries: string[]) =>
     (entry, at) => entries.findIndex((other) => other.toLowerCase() === entry.toLowerCase()) === at,
   );
 
+// Members filter on an empty list, which an entry that only says so would defeat.
+const NO_EQUIPMENT =
+  /^(no|none|nothing|no equipment|body[ -]?weight)( (needed|required|only))?\.?$/i;
+
 const atMost = (count: number, what: string) =>
   z.maxLength(count, { error: `Use at most ${count} ${what}`, abort: true });
 
@@ -60,8 +64,7 @@ const itemFieldsSchema = z.object({
   equipment: z
     .array(entrySchema)
     .check(atMost(20, 'pieces of equipment'))
-    // Members filter on an empty list, which an entry called "None" would defeat.
-    .overwrite((names) => distinct(names).filter((name) => !/^(none|no equipment)$/i.test(name))),
+    .overwrite((names) => distinct(names).filter((name) => !NO_EQUIPMENT.test(name))),
   tags: z.array(entrySchema.toLowerCase()).check(atMost(20, 'tags')).overwrite(distinct),
   /** A planned length. The file's or the breath pattern's replaces it. */
   durationSec: z

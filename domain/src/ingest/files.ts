@@ -15,6 +15,8 @@ const pathKey = (path: string) =>
     .replaceAll('\\', '/')
     .replace(/^\.?\//, '')}`;
 const baseKey = (path: string) => pathKey(path).split('/').at(-1) ?? '';
+const folderKey = (path: string) => pathKey(path).split('/').slice(0, -1).join('/');
+const endAlike = (a: string, b: string) => a.endsWith(b) || b.endsWith(a);
 
 /** Looks files up by name, or by name without an extension that suits the kind. */
 function indexByName<File extends { fileName: string }>(files: File[]) {
@@ -40,6 +42,8 @@ export class FileMatcher {
   private readonly inLibrary;
   private readonly inFolder;
   private readonly used = new Map<string, ImportReport['files'][number]>();
+  /** What the sheet has called each file, by the file's path. */
+  private readonly claims = new Map<string, string>();
 
   constructor(
     assets: KnownAsset[],
@@ -66,6 +70,7 @@ export class FileMatcher {
   fromFolder(name: string, kind: AssetKind): KnownAsset | undefined {
     const file = this.pickFile(name, kind);
     if (!file) return undefined;
+    this.claim(file, name);
     const problem = sizeProblem(kind, file.bytes);
     if (problem) throw new CellError(`${file.fileName}: ${problem}`);
 
@@ -81,7 +86,12 @@ export class FileMatcher {
     };
     this.byId.set(asset.id, asset);
     this.bySource.set(sourceKey, asset);
-    this.used.set(sourceKey, { path: file.path, kind, uploaded: asset.status !== 'uploading' });
+    this.used.set(sourceKey, {
+      path: file.path,
+      fileName: file.fileName,
+      kind,
+      uploaded: asset.status !== 'uploading',
+    });
     return asset;
   }
 
@@ -95,14 +105,24 @@ export class FileMatcher {
     throw new CellError(`${count} called ${quoted(name)}. Add the folder that holds it`);
   }
 
+  /** Names in different folders mean different files, though only one of them may be here. */
+  private claim({ path }: FolderFile, name: string): void {
+    const earlier = this.claims.get(path) ?? name;
+    if (!endAlike(folderKey(earlier), folderKey(name))) {
+      throw new CellError(
+        `${quoted(earlier)} and ${quoted(name)} cannot both be ${path}. Add the missing file`,
+      );
+    }
+    if (folderKey(name)) this.claims.set(path, name);
+  }
+
   private pickFile(name: string, kind: AssetKind): FolderFile | undefined {
     const named = this.inFolder(name, kind);
     if (named.length < 2) return named[0];
     const wanted = pathKey(name);
-    const [file, rival] = named.filter(
-      ({ path }) => pathKey(path).endsWith(wanted) || wanted.endsWith(pathKey(path)),
-    );
-    if (file && !rival) return file;
+    const [file, rival] = named.filter(({ path }) => endAlike(pathKey(path), wanted));
+    // Namesakes from one archive can agree in size and date too, so each is known by its path.
+    if (file && !rival) return { ...file, fileName: name };
     const paths = named.slice(0, 3).map(({ path }) => path);
     throw new CellError(`${quoted(name)} could be ${paths.join(' or ')}. Write the one you mean`);
   }

@@ -58,8 +58,15 @@ export const importReportSchema = z.object({
   errors: z.array(remarkSchema),
   warnings: z.array(remarkSchema),
   notes: z.array(z.string()),
-  /** The folder's files that the sheet names. */
-  files: z.array(z.object({ path: z.string(), kind: z.enum(ASSET_KINDS), uploaded: z.boolean() })),
+  /** The folder's files that the sheet names, each with the name to upload it under. */
+  files: z.array(
+    z.object({
+      path: z.string(),
+      fileName: z.string(),
+      kind: z.enum(ASSET_KINDS),
+      uploaded: z.boolean(),
+    }),
+  ),
   /** How many files the sheet names that are nowhere to be found. Each is also an error. */
   missingFiles: z.int(),
 });

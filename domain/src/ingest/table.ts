@@ -36,15 +36,26 @@ const COLUMNS: Record<SheetKind, ColumnName[]> = {
   affirmations: AFFIRMATION_SHEET.columns,
 };
 
-/** Where each of a kind's columns lies in a row. Its clean name wins over another spelling. */
-function placesOf(kind: SheetKind, keys: string[]) {
-  const placesNamed = (names: string[]) => {
+/** A header's key as it is written, and without a hint in brackets, as in "Free (Y/N)". */
+const keysOf = (cell: string) => ({
+  whole: wordKey(cell),
+  bare: wordKey(cell.split(/[([]/, 1).join('')),
+});
+
+/** Where each of a kind's columns lies in a row. The cleaner of two spellings wins. */
+function placesOf(kind: SheetKind, keys: ReturnType<typeof keysOf>[]) {
+  const placesNamed = (names: string[], form: 'whole' | 'bare') => {
     const wanted = new Set(names.map(wordKey));
-    return keys.flatMap((key, at) => (wanted.has(key) ? [at] : []));
+    const places = keys.flatMap((key, at) => (wanted.has(key[form]) ? [at] : []));
+    return places.length ? places : undefined;
   };
   const columns: ColumnName[] = [...COLUMNS[kind], { name: ID_COLUMN }];
   return columns.flatMap(({ name, aliases = [] }) => {
-    const [at, again] = placesNamed(keys.includes(name) ? [name] : aliases);
+    const [at, again] =
+      placesNamed([name], 'whole') ??
+      placesNamed(aliases, 'whole') ??
+      placesNamed([name, ...aliases], 'bare') ??
+      [];
     return at === undefined ? [] : [{ name, at, again }];
   });
 }
@@ -54,7 +65,7 @@ const headersOf = (grid: Grid) =>
   grid
     .slice(0, HEADER_ROWS)
     .flatMap((cells, index) => {
-      const keys = cells.map(wordKey);
+      const keys = cells.map(keysOf);
       return SHEET_KINDS.map((kind) => ({ kind, index, cells, places: placesOf(kind, keys) }));
     })
     .filter(({ places }) => places.length >= 2)

@@ -72,10 +72,10 @@ async function copyIn(
   folder: FolderFile[] = [],
 ): Promise<void> {
   const byPath = new Map(folder.map((file) => [file.path, file]));
-  for (const { path, kind, uploaded } of needed) {
+  for (const { path, fileName, kind, uploaded } of needed) {
     const file = byPath.get(path);
     if (uploaded || !file) continue;
-    const { id, status } = await offerFile(context, { ...file, kind });
+    const { id, status } = await offerFile(context, { ...file, fileName, kind });
     if (status !== 'uploading') continue;
     await pipeline(
       createReadStream(path),

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../../test/harness';
@@ -6,6 +6,7 @@ import { picture, tone } from '../../test/media';
 import { addImporter } from '../../test/sheets';
 import { contentItems } from '../catalogue/tables';
 import { changes } from '../editor/tables';
+import { sourcePath } from '../uploads/folders';
 import { assets } from '../uploads/tables';
 import { importCommand } from './command';
 
@@ -85,6 +86,34 @@ test('a name that fits no file, or several, is an error', async () => {
     message: expect.stringContaining('No file is called'),
   });
   expect((await errorFor('intro.mp3')).message).toContain('a/intro.mp3 or b/intro.mp3');
+});
+
+const COURSE = 'title,type,media\nday1,Meditation,day1/take.wav\nday2,Meditation,day2/take.wav';
+
+test('files of one name, size and date in different folders stay apart', async () => {
+  const folder = join(server.env.MEDIA_DIR, 'course');
+  for (const day of ['day1', 'day2']) {
+    await mkdir(join(folder, day), { recursive: true });
+    await writeFile(join(folder, day, 'take.wav'), day);
+    await utimes(join(folder, day, 'take.wav'), 1, 1);
+  }
+  const sheet = join(folder, 'items.csv');
+  const run = async (text) => {
+    await writeFile(sheet, text);
+    return (await importCommand(server.context, [sheet, '--media', folder])).text;
+  };
+
+  expect(await run(COURSE)).toContain('2 added');
+  for (const { title, pendingMediaId } of await all(contentItems)) {
+    expect(await readFile(sourcePath(server.env.MEDIA_DIR, pendingMediaId), 'utf8')).toBe(title);
+  }
+  expect(await run(await editor.download('items', 'export'))).toContain('2 unchanged');
+});
+
+test('a file does not stand in for a missing namesake from another folder', async () => {
+  expect((await editor.dryRun(COURSE, folderOf(['course/day1/take.wav']))).errors).toMatchObject([
+    { row: 3, column: 'media', message: expect.stringContaining('cannot both be') },
+  ]);
 });
 
 test('a file that has failed is a warning, so that it does not hold up the rest', async () => {

@@ -204,3 +204,26 @@ test('an ambiguous date order is asked for, and one that the sheet shows is used
   const stored = await all(affirmations).orderBy(affirmations.date);
   expect(stored.map(({ date }) => date)).toEqual(['2027-01-02', '2027-02-01', '2027-02-25']);
 });
+
+test('headers may carry a hint in brackets, and equipment may say in words that there is none', async () => {
+  const report = await editor.apply(
+    'Title (FR),Title,Type,Length (mm:ss),Equipment needed,Free (Y/N)\nJambes,Legs,Workout,20:00,Mat,Y\n,Arms,Workout,,None needed,N',
+  );
+  expect(report.notes).toEqual(['1 unknown column left out: “Title (FR)”.']);
+  expect(await items()).toMatchObject([
+    { title: 'Legs', durationSec: 1200, equipment: ['Mat'], free: true },
+    { title: 'Arms', equipment: [], free: false },
+  ]);
+});
+
+test('a recipe’s hours are not taken for minutes, nor its list for one ingredient unremarked', async () => {
+  const soup = (unit) =>
+    editor.dryRun(
+      `Recipe,Meal,Prep time (${unit}),Serves,Ingredients,Method\nSoup,Lunch,2,4,"2 leeks, 1 l stock",Boil`,
+    );
+  expect(places(await soup('hours'))).toEqual(['2 Prep time (hours)']);
+  expect(await soup('minutes')).toMatchObject({
+    errors: [],
+    warnings: [{ column: 'Ingredients', message: expect.stringContaining('one ingredient') }],
+  });
+});

@@ -13,10 +13,11 @@ import {
   type SheetKind,
   type Stored,
 } from '@fernhour/domain/ingest';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { affirmations, breathPatterns, contentItems, recipes, trainers } from '../catalogue/tables';
 import type { Queryable } from '../db/connect';
+import { newestMediaId } from '../editor/itemRows';
 import { assets } from '../uploads/tables';
 import { upsertAll } from './bulk';
 
@@ -40,9 +41,7 @@ const itemShelf: Shelf<SheetItem> = {
     db
       .select({
         ...getTableColumns(contentItems),
-        mediaId: sql<
-          string | null
-        >`coalesce(${contentItems.pendingMediaId}, ${contentItems.mediaId})`,
+        mediaId: newestMediaId,
         playingId: contentItems.mediaId,
         breathPattern: patternColumns,
       })

@@ -45,11 +45,13 @@ export function readLength(cell: string, header: string): number {
   );
 }
 
-export function readMinutes(cell: string): number {
+/** A bare number is minutes, unless the header speaks of another unit. */
+export function readMinutes(cell: string, header = ''): number {
   // In a kitchen, 1:30 may as well be an hour and a half.
   const clock = /^0?[0-4]:\d\d$/.test(cell) ? null : clockSeconds(cell);
   const seconds = clock ?? wordedSeconds(cell);
-  const minutes = seconds === null ? plainNumber(cell) : seconds / 60;
+  const bare = /\b(h|hrs?|hours?|s|secs?|seconds?)\b/i.test(header) ? null : plainNumber(cell);
+  const minutes = seconds === null ? bare : seconds / 60;
   if (minutes === null) throw new CellError('Write the time as 20 min or 1 h 30 min');
   return minutes;
 }

@@ -38,7 +38,7 @@ const COLUMNS: Column<SheetItem>[] = [
       .flatMap((word) =>
         ['min', 'mins', 'minutes', 'sec', 'secs', 'seconds'].map((unit) => word + unit),
       )
-      .concat('length', 'duration (s)'),
+      .concat('length'),
     path: 'durationSec',
     example: '20 min',
     write: ({ durationSec }) => (durationSec === null ? '' : formatClock(durationSec)),
@@ -65,12 +65,11 @@ const COLUMNS: Column<SheetItem>[] = [
   },
   {
     name: 'equipment',
+    aliases: ['equipment needed'],
     path: 'equipment',
     example: 'Dumbbells, Mat',
     write: ({ equipment }) => equipment.join(', '),
-    read: (cell) => ({
-      equipment: /^(no|nothing|body ?weight)$/i.test(cell) ? [] : readList(cell),
-    }),
+    read: (cell) => ({ equipment: readList(cell) }),
   },
   {
     name: 'tags',
@@ -83,7 +82,17 @@ const COLUMNS: Column<SheetItem>[] = [
   freeColumn,
   {
     name: 'media',
-    aliases: ['media url', 'media file', 'file', 'file name', 'recording', 'audio', 'video'],
+    aliases: [
+      'media url',
+      'media file',
+      'file',
+      'file name',
+      'recording',
+      'audio',
+      'audio file',
+      'video',
+      'video file',
+    ],
     path: 'mediaId',
     assetOf: ({ mediaId }) => mediaId,
     example: 'lunchtime-strength.mp4',

@@ -21,12 +21,12 @@ export const RECIPE_SHEET: SheetFormat<RecipeInput> = {
     },
     {
       name: 'prep',
-      aliases: ['prep min', 'prep mins', 'prep minutes', 'prep time', 'prep time (min)'],
+      aliases: ['prep min', 'prep mins', 'prep minutes', 'prep time'],
       path: 'prepMin',
       isNeeded: true,
       example: '10 min',
       write: ({ prepMin }) => `${prepMin} min`,
-      read: (cell) => ({ prepMin: readMinutes(cell) }),
+      read: (cell, { header }) => ({ prepMin: readMinutes(cell, header) }),
     },
     {
       name: 'servings',
@@ -43,7 +43,13 @@ export const RECIPE_SHEET: SheetFormat<RecipeInput> = {
       isNeeded: true,
       example: '1 1/2 cups | rolled oats\n2 cups | milk',
       write: ({ ingredients }) => ingredients.map(writeIngredient).join('\n'),
-      read: (cell) => ({ ingredients: readLines(cell).map(readIngredient) }),
+      read(cell, { warn }) {
+        const ingredients = readLines(cell).map(readIngredient);
+        if (ingredients.length === 1 && ingredients.some(({ item }) => /[,|]/.test(item))) {
+          warn('This is read as one ingredient. Put several on a line each, or between semicolons');
+        }
+        return { ingredients };
+      },
     },
     {
       name: 'steps',
