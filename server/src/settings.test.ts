@@ -19,6 +19,7 @@ test('every missing setting is named, and none has a default', () => {
 
 test.each([
   ['PORT', '70000', 'is the port to listen on'],
+  ['PUBLIC_URL', 'https://a.test/app', 'must have no path: Fernhour is served from the root'],
   ['SECRET', 'hunter2', 'must be at least 32 random characters'],
   ['TRUST_PROXY', '10.0.0.0/8, yes', 'lists IP addresses or ranges'],
   ['LOG_LEVEL', 'loud', 'is one of silent, error, warn, info, debug'],

@@ -15,9 +15,9 @@ const serverSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PORT: wholeNumber(0, 65535, 'is the port to listen on'),
   HOST: z.string().default('0.0.0.0'),
-  PUBLIC_URL: webAddress(
-    'is the address that members open, such as https://fernhour.example',
-  ).transform((url) => new URL(url).origin),
+  PUBLIC_URL: webAddress('is the address that members open, such as https://fernhour.example')
+    .refine((url) => !/[^/]\/[^/]/.test(url), 'must have no path: Fernhour is served from the root')
+    .transform((url) => new URL(url).origin),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is the mail server, as smtp:// or smtps://' }),
   MAIL_FROM: z.string('is the sender of sign-in mail').includes('@', 'must hold an e-mail address'),
   MEDIA_DIR: z.string('is the folder that holds media').transform((path) => resolve(path)),
@@ -32,7 +32,7 @@ const serverSchema = z.object({
       ),
     )
     .optional(),
-  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9, 'is a number of requests').default(600_000),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9, 'is a number of requests').optional(),
   MEDIA_ACCEL_PATH: z
     .string()
     .regex(/^(\/[\w-]+)+$/, "is nginx's internal location for MEDIA_DIR, such as /_media")

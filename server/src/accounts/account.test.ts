@@ -123,3 +123,8 @@ test('the operator grants and revokes the editor role, with effect on open sessi
   expect((await revokeEditor(server.context, [email])).ok).toBe(false);
   expect((await grantEditor(server.context, ['not an address'])).ok).toBe(false);
 });
+
+test('a quality sent as a number is told that the choices are text', async () => {
+  const { call } = await server.addMember();
+  expect((await call('PATCH', '/me', { videoQuality: 480 })).json().message).toContain('"480"');
+});

@@ -2,6 +2,7 @@ import { LIMITS } from '@fernhour/domain';
 import { createTransport } from 'nodemailer';
 import * as z from 'zod';
 import { HttpError } from '../http/errors';
+import { isLoopback } from '../loopback';
 import type { Settings } from '../settings';
 
 // The app gives up after 15 seconds, and should hear why before then.
@@ -25,6 +26,8 @@ function explain(cause: unknown): HttpError {
 export function codeMailer(settings: Settings): (to: string, code: string) => Promise<void> {
   const transport = createTransport({
     url: settings.SMTP_URL,
+    // A relay on this machine offers STARTTLS too, but no certificate can vouch for localhost.
+    ...(isLoopback(new URL(settings.SMTP_URL).hostname) && { ignoreTLS: true }),
     dnsTimeout: STEP_TIMEOUT_MS,
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,

@@ -24,8 +24,7 @@ export async function askStore<Answer>(
     return await Promise.race([question(verifier), silence]);
   } catch (error) {
     if (error instanceof HttpError) throw error;
-    // Only the message: the stores' error objects carry purchase tokens and credentials.
-    log.warn({ source, reason: String(error) }, 'A store did not answer');
+    log.warn({ source, err: error }, 'A store did not answer');
     throw billingError('store_unreachable');
   } finally {
     clearTimeout(timer);

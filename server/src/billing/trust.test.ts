@@ -3,6 +3,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { devReceipt } from '../../../dev/server/billingReceipt';
 import { newCertificateChain, newKeyPair } from '../../test/stores/certificateChain';
 import { startServerWithStores } from '../../test/stores/storeHarness';
+import { createLog } from '../log';
 import { readSettings } from '../settings';
 import { askStore } from './askStore';
 import { storeVerifiers } from './stores';
@@ -177,6 +178,16 @@ test('a silent store is an outage after ten seconds', async () => {
   const answer = askStore(server.context, 'app_store', () => new Promise(() => {}));
   vi.advanceTimersByTime(10_000);
   await expect(answer).rejects.toMatchObject({ statusCode: 503 });
+});
+
+test("an outage is logged without the purchase token in the store's address", async () => {
+  let written = '';
+  const log = createLog('warn', { write: (line) => (written += line) });
+  const failure = new Error('request to https://store.test/tokens/TOKEN failed, reason: ETIMEDOUT');
+  const answer = askStore({ ...server.context, log }, 'play_store', () => Promise.reject(failure));
+  await expect(answer).rejects.toMatchObject({ statusCode: 503 });
+  expect(written).toContain('ETIMEDOUT');
+  expect(written).not.toContain('TOKEN');
 });
 
 describe('settings', () => {

@@ -51,3 +51,11 @@ test.each(routes)(
     });
   },
 );
+
+test('only an editor learns that an address under /editor/ does not exist', async () => {
+  const editor = await server.addMember({ role: 'editor' });
+  const replies = await Promise.all(
+    [server, member, editor].map(({ call }) => call('GET', '/editor/nothing')),
+  );
+  expect(replies.map(({ statusCode }) => statusCode)).toEqual([403, 403, 404]);
+});

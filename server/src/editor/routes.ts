@@ -8,6 +8,7 @@ import {
 } from '@fernhour/domain/editor';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { gzipLongReply } from '../http/compress';
 import { idParams as params, noContent, type Routes } from '../http/routes';
 import { affirmationSubject } from './affirmations';
 import { listChanges, type Author } from './changes';
@@ -33,6 +34,7 @@ const authorOf = (request: FastifyRequest): Author => ({
 export const editorRoutes: Routes = async (api) => {
   const { context } = api;
   const { db } = context;
+  api.addHook('onSend', gzipLongReply);
 
   for (const subject of SUBJECTS) {
     const path = `/editor/${subject.kind}s`;
@@ -117,4 +119,12 @@ export const editorRoutes: Routes = async (api) => {
     },
     (request) => listChanges(db, request.query),
   );
+
+  // Guarded like the rest, so that only editors learn which addresses exist.
+  api.route({
+    method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    url: '/editor/*',
+    schema: { hide: true },
+    handler: (_request, reply) => reply.callNotFound(),
+  });
 };

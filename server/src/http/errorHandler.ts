@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { HttpError, TooManyRequests } from './errors';
+import { HttpError } from './errors';
 
 // Fastify's own messages are for programmers, and some repeat what was sent.
 const FRAMEWORK_REFUSALS: Record<number, [code: string, message: string]> = {
@@ -23,7 +23,7 @@ function explain(error: FastifyError): HttpError {
 }
 
 export function handleError(
-  error: FastifyError,
+  error: FastifyError & { headers?: Record<string, string | number> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
@@ -33,6 +33,6 @@ export function handleError(
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ err: error, route }, 'A request failed');
   }
-  if (error instanceof TooManyRequests) reply.header('retry-after', error.retryAfterSec);
-  reply.code(statusCode).header('cache-control', 'no-store').send({ code, message });
+  reply.headers({ ...error.headers, 'cache-control': 'no-store' });
+  reply.code(statusCode).send({ code, message });
 }

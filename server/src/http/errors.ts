@@ -21,8 +21,11 @@ export const signedOut = () => new HttpError(401, 'signed_out', 'Please sign in.
 export const notFound = () => new HttpError(404, 'not_found', 'There is nothing at this address.');
 
 export class TooManyRequests extends HttpError {
-  constructor(readonly retryAfterSec: number) {
+  readonly headers;
+
+  constructor(retryAfterSec: number) {
     const wait = formatDistanceStrict(0, retryAfterSec * 1000, { roundingMethod: 'ceil' });
     super(429, 'too_many_requests', `Too many requests. Please try again in ${wait}.`);
+    this.headers = { 'retry-after': retryAfterSec };
   }
 }

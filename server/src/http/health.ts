@@ -6,7 +6,8 @@ export const healthRoutes: Routes = async (api) => {
   api.get(
     '/health',
     {
-      config: { access: 'public' },
+      // A load balancer's probes must not share a limit with the visitors that it passes on.
+      config: { access: 'public', rateLimit: false },
       schema: {
         summary: 'Whether the database answers',
         response: { 200: z.object({ ok: z.boolean() }) },

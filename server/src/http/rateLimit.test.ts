@@ -2,6 +2,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { aCheckpoint } from '../../test/activity';
 import { startTestServer } from '../../test/harness';
 import { outcome, tally, times } from '../../test/replies';
+import { DEFAULT_PER_MINUTE } from './rateLimit';
 
 const server = await startTestServer({ env: { REQUESTS_PER_MINUTE: '5' } });
 afterAll(server.stop);
@@ -20,4 +21,17 @@ test('a member over the limit holds up nobody else, and gets through after Retry
   expect((await save(busy)).headers['retry-after']).toBe('15');
   vi.setSystemTime(Date.now() + 15_000);
   expect(outcome(await save(busy))).toBe('200');
+});
+
+test('the default ceiling binds what a proxy passes on, and spares this machine', async (t) => {
+  const unset = await startTestServer();
+  t.onTestFinished(unset.stop);
+  const proxied = (path) => unset.call('GET', path, undefined, { 'x-forwarded-for': '192.0.2.1' });
+
+  expect(await tally(times(DEFAULT_PER_MINUTE + 1, () => proxied('/billing/legal')))).toEqual({
+    200: 6000,
+    '429 too_many_requests': 1,
+  });
+  expect(outcome(await proxied('/health'))).toBe('200');
+  expect(outcome(await unset.call('GET', '/billing/legal'))).toBe('200');
 });

@@ -1,5 +1,6 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { isLoopback } from '../loopback';
 import { accessOf } from './access';
 import { TooManyRequests } from './errors';
 
@@ -8,6 +9,13 @@ const NO_HEADERS = {
   'x-ratelimit-remaining': false,
   'x-ratelimit-reset': false,
 };
+
+/** An outbox sends one request at a time, so it takes round trips under 10 ms to reach this. */
+export const DEFAULT_PER_MINUTE = 6000;
+
+/** A caller on this machine, and not passed on by a proxy, is the operator's script or load test. */
+const defaultCeiling = ({ ip, headers }: FastifyRequest) =>
+  isLoopback(ip) && !headers['x-forwarded-for'] ? Infinity : DEFAULT_PER_MINUTE;
 
 /**
  * A ceiling for each member, or a visitor's IP address, counted in this process. A route sets its
@@ -19,7 +27,7 @@ export async function limitRequests(api: FastifyInstance): Promise<void> {
     if (accessOf(route) === 'editor') route.config = { ...route.config, rateLimit: false };
   });
   await api.register(rateLimit, {
-    max: api.context.settings.REQUESTS_PER_MINUTE,
+    max: api.context.settings.REQUESTS_PER_MINUTE ?? defaultCeiling,
     timeWindow: 60_000,
     keyGenerator: (request) => request.caller?.id ?? normalizeIP(request.ip),
     addHeadersOnExceeding: NO_HEADERS,

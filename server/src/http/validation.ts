@@ -24,7 +24,8 @@ function describe(issue: z.core.$ZodRawIssue): string {
     case 'too_small':
       return `Use at least ${issue.minimum}${UNITS[issue.origin] ?? ''}`;
     case 'invalid_value':
-      return `Choose one of ${issue.values.join(', ')}`;
+      // As JSON, which tells the text "480" from the number.
+      return `Choose one of ${issue.values.map((value) => JSON.stringify(value)).join(', ')}`;
     default:
       return 'This is not in the expected form';
   }

@@ -1,6 +1,7 @@
 import { snapshotSchema } from '@fernhour/domain/schemas';
 import { readUser } from '../accounts/users';
 import { readTogether, type Transaction } from '../db/connect';
+import { gzipLongReply } from '../http/compress';
 import type { Routes } from '../http/routes';
 import { readRecentSessions } from '../progress/sessions';
 import { readCompletedRuns } from '../progress/totals';
@@ -17,6 +18,7 @@ export const readLibrary = async (tx: Transaction, userId: string) => ({
 });
 
 export const syncRoutes: Routes = async (api) => {
+  api.addHook('onSend', gzipLongReply);
   api.get(
     '/sync',
     {

@@ -46,7 +46,9 @@ test('a signed address serves ranges to a page on any origin', async () => {
       'cache-control': expect.stringContaining('private'),
     },
   });
-  expect(outcome(await get(url, { range: 'bytes=50-' }))).toBe('416 bad_range');
+  const pastTheEnd = await get(url, { range: 'bytes=50-' });
+  expect(outcome(pastTheEnd)).toBe('416 bad_range');
+  expect(pastTheEnd.headers['content-range']).toBe('bytes */10');
 });
 
 test("an address lasts for the item's duration and 15 minutes", async () => {

@@ -12,6 +12,7 @@ import {
 } from '@fernhour/domain/ingest';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
+import { gzipLongReply } from '../http/compress';
 import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { writeCsv } from './csv';
@@ -27,10 +28,13 @@ const WRITERS = {
   },
 };
 
-const download = {
-  params: z.object({ kind: z.enum(SHEET_KINDS) }),
-  querystring: z.object({ as: z.enum(SHEET_FILE_TYPES).default('csv') }),
-};
+const download = (summary: string) => ({
+  schema: {
+    summary,
+    params: z.object({ kind: z.enum(SHEET_KINDS) }),
+    querystring: z.object({ as: z.enum(SHEET_FILE_TYPES).default('csv') }),
+  },
+});
 
 const sendSheet = async (reply: FastifyReply, name: string, type: SheetFileType, grid: Grid) =>
   reply
@@ -40,6 +44,7 @@ const sendSheet = async (reply: FastifyReply, name: string, type: SheetFileType,
 
 export const sheetRoutes: Routes = async (api) => {
   const { db } = api.context;
+  api.addHook('onSend', gzipLongReply);
 
   api.post(
     '/editor/sheets/import',
@@ -47,6 +52,7 @@ export const sheetRoutes: Routes = async (api) => {
       // Room for the sheet in base64 and for the list of the folder's files.
       bodyLimit: 2 * SHEET_LIMITS.bytes,
       schema: {
+        summary: 'Check a sheet, or import all of it',
         body: importOptionsSchema.extend({ sheet: z.base64() }),
         response: { 200: importReportSchema },
       },
@@ -65,15 +71,23 @@ export const sheetRoutes: Routes = async (api) => {
     },
   );
 
-  api.get('/editor/sheets/:kind/export', { schema: download }, async ({ params, query }, reply) => {
-    const grid = await withShelf(params.kind, async ({ format, load }) =>
-      exportGrid(format, await load(db), await loadLinks(db)),
-    );
-    return sendSheet(reply, `${params.kind}-export`, query.as, grid);
-  });
+  api.get(
+    '/editor/sheets/:kind/export',
+    download('Every record'),
+    async ({ params, query }, reply) => {
+      const grid = await withShelf(params.kind, async ({ format, load }) =>
+        exportGrid(format, await load(db), await loadLinks(db)),
+      );
+      return sendSheet(reply, `${params.kind}-export`, query.as, grid);
+    },
+  );
 
-  api.get('/editor/sheets/:kind/template', { schema: download }, ({ params, query }, reply) => {
-    const grid = withShelf(params.kind, ({ format }) => templateGrid(format));
-    return sendSheet(reply, `${params.kind}-template`, query.as, grid);
-  });
+  api.get(
+    '/editor/sheets/:kind/template',
+    download('A sheet to fill in'),
+    ({ params, query }, reply) => {
+      const grid = withShelf(params.kind, ({ format }) => templateGrid(format));
+      return sendSheet(reply, `${params.kind}-template`, query.as, grid);
+    },
+  );
 };

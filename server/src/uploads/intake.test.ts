@@ -4,6 +4,7 @@ import { Upload } from 'tus-js-client';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../test/harness';
 import { addUploader, picture } from '../../test/media';
+import { removeSource } from './folders';
 
 vi.mock('node:fs/promises', async (original) => {
   const real = await original();
@@ -45,6 +46,14 @@ test('a file that is already there is not taken again, but a newer one of its na
   expect(await offerAgain('known.png')).toMatchObject({ id, status: 'ready' });
   expect((await editor.tus('PATCH', id, file)).statusCode).toBe(404);
   expect((await offerAgain('known.png', 2)).status).toBe('uploading');
+});
+
+test('an unfinished upload whose bytes are gone starts afresh', async () => {
+  const { id } = await offerAgain('lost.png');
+  await removeSource(server.env.MEDIA_DIR, id);
+  expect(await offerAgain('lost.png')).toMatchObject({ id, status: 'uploading' });
+  await editor.tus('PATCH', id, file);
+  expect((await editor.process(id)).status).toBe('ready');
 });
 
 test('a file offered twice at once is one asset', async () => {

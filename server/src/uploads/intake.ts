@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, stat } from 'node:fs/promises';
 import { DISK_FULL, sizeProblem, sourceKeyOf, type UploadRequest } from '@fernhour/domain/ingest';
 import { FileStore } from '@tus/file-store';
@@ -45,19 +46,22 @@ function findOrCreate({ db, settings }: Context, file: UploadRequest): Promise<A
         setWhere: and(eq(assets.status, 'failed'), eq(assets.retryable, false)),
       })
       .returning();
-    if (fresh) {
-      const store = await openStore(settings.MEDIA_DIR);
-      if ((await freeBytes(settings.MEDIA_DIR)) < file.bytes + RESERVE_BYTES) {
-        throw new HttpError(507, 'disk_full', DISK_FULL);
-      }
-      await store.create(new Upload({ id: fresh.id, size: file.bytes, offset: 0 }));
-    }
     const [asset] = await tx
       .update(assets)
       .set({ unusedSince: null })
       .where(eq(assets.sourceKey, sourceKey))
       .returning();
     if (!asset) throw new Error('The asset was not stored');
+    // A restored backup can name an unfinished upload that its media folder lacks.
+    const isLost =
+      asset.status === 'uploading' && !existsSync(sourcePath(settings.MEDIA_DIR, asset.id));
+    if (fresh || isLost) {
+      const store = await openStore(settings.MEDIA_DIR);
+      if ((await freeBytes(settings.MEDIA_DIR)) < file.bytes + RESERVE_BYTES) {
+        throw new HttpError(507, 'disk_full', DISK_FULL);
+      }
+      await store.create(new Upload({ id: asset.id, size: file.bytes, offset: 0 }));
+    }
     return asset;
   });
 }

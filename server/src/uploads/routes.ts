@@ -9,7 +9,7 @@ import { assets, type AssetRow } from './tables';
 import { tusRoutes } from './tus';
 
 const response = { 200: assetSchema };
-const oneAsset = { params: idParams, response };
+const oneAsset = (summary: string) => ({ schema: { summary, params: idParams, response } });
 
 export const uploadRoutes: Routes = async (api) => {
   const { db, settings } = api.context;
@@ -33,19 +33,23 @@ export const uploadRoutes: Routes = async (api) => {
 
   api.post(
     '/editor/assets',
-    { schema: { body: uploadRequestSchema, response } },
+    { schema: { summary: 'Offer a file, before sending it', body: uploadRequestSchema, response } },
     async ({ body }) => present(await offerFile(api.context, body)),
   );
 
-  api.get('/editor/assets/:id', { schema: oneAsset }, async ({ params }) =>
+  api.get('/editor/assets/:id', oneAsset('How far a file has got'), async ({ params }) =>
     present(await find(params.id)),
   );
 
-  api.post('/editor/assets/:id/retry', { schema: oneAsset }, async ({ params }) => {
-    const asset = (await retryAsset(db, params.id)) ?? (await find(params.id));
-    if (asset.status !== 'failed') return present(asset);
-    throw new HttpError(409, 'not_retryable', 'This file cannot be used. Upload another.');
-  });
+  api.post(
+    '/editor/assets/:id/retry',
+    oneAsset('Process a failed file again'),
+    async ({ params }) => {
+      const asset = (await retryAsset(db, params.id)) ?? (await find(params.id));
+      if (asset.status !== 'failed') return present(asset);
+      throw new HttpError(409, 'not_retryable', 'This file cannot be used. Upload another.');
+    },
+  );
 
   await api.register(tusRoutes);
 };

@@ -31,7 +31,7 @@ export const tusRoutes: Routes = async (api) => {
   api.route({
     method: ['HEAD', 'PATCH'],
     url: '/editor/uploads/:id',
-    schema: { params: idParams },
+    schema: { summary: 'Send an offered file by the tus protocol', params: idParams },
     async handler(request, reply) {
       const tus = new Server({
         path: '/api/editor/uploads',
