@@ -1,6 +1,8 @@
 import { setDeviceScheme } from './test/nativeAppearance';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
 import { processColor, StyleSheet, View } from 'react-native';
+import { StyleCollection } from 'react-native-css/native';
 import { Button } from '@components/ui/button';
 import { Text } from '@components/ui/text';
 import { PALETTES } from '@constants/tokens';
@@ -64,6 +66,7 @@ test('colours follow the device until the Appearance setting overrules it', asyn
     <View className="bg-page">
       <Text tone="muted">Evening</Text>
     </View>,
+    { wrapper: StrictMode },
   );
   const steps = [
     [() => setDeviceScheme('dark'), 'dark'],
@@ -92,4 +95,12 @@ test('a button that starts disabled dims under a finger once it is enabled', () 
   fireEvent(button, 'pressOut');
   expect(StyleSheet.flatten(button.props.style).opacity).toBeUndefined();
   expect(log).not.toHaveBeenCalled();
+});
+
+test('a class lets go of a component that has unmounted, as patches/ sees to', () => {
+  const { observers } = StyleCollection.styles('bg-card');
+  render(<View className="bg-card" />);
+  expect(observers.size).toBe(1);
+  screen.unmount();
+  expect(observers.size).toBe(0);
 });
