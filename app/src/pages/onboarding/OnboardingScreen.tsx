@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Question } from '@components/Question';
 import { ScrollBody } from '@components/Screen';
@@ -25,6 +25,16 @@ export default function OnboardingScreen() {
   const [index, setIndex] = useState(0);
   const [answers, setAnswers] = useState<Answers>({ goals: [], time: '08:00' });
   const { title, hint, isAnswered, Choices } = STEPS[index] ?? STEPS[0];
+
+  // Android's Back would otherwise close the app and lose the answers.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => back.remove();
+  }, [index]);
 
   function move(by: number) {
     haptics.soft();
