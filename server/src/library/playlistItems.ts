@@ -10,6 +10,7 @@ import { refusal } from '../http/errors';
 import { idParams, noContent, type Routes } from '../http/routes';
 import { positionsToStore, type Positions } from './positions';
 import { playlistItems, playlists } from './tables';
+import { turnsByKey } from './turns';
 
 type ItemRequest = FastifyRequest<{ Params: { id: string; contentId: string } }>;
 
@@ -103,12 +104,16 @@ const entryOf = (request: ItemRequest) => ({
   ...request.params,
 });
 
+const playlistKey = ({ member, params }: ItemRequest) => member.id + params.id;
+
 export const playlistItemRoutes: Routes = async (api) => {
   const read = playlistReader(api.context.db);
   const { write, remove } = prepareWrites(api.context.db);
   const params = idParams.extend({ contentId: idSchema });
+  // Left to race, all but one of a playlist's edits would be redone for each that succeeds.
+  const inTurn = turnsByKey();
 
-  /** False when another edit got in first. No lock is held, and some edit always succeeds. */
+  /** False when another process's edit got in first. No lock is held in the database. */
   async function tryPlacing(request: ItemRequest, after?: string | null) {
     const entry = entryOf(request);
     const playlist = await read(entry);
@@ -138,8 +143,10 @@ export const playlistItemRoutes: Routes = async (api) => {
       },
     },
     async (request, reply) => {
-      let placed = false;
-      while (!placed) placed = await tryPlacing(request, request.body.afterContentId);
+      await inTurn(playlistKey(request), async () => {
+        let placed = false;
+        while (!placed) placed = await tryPlacing(request, request.body.afterContentId);
+      });
       return reply.code(204).send();
     },
   );
@@ -148,7 +155,7 @@ export const playlistItemRoutes: Routes = async (api) => {
     '/playlists/:id/items/:contentId',
     { schema: { summary: 'Remove an item, if it is there', params, response: noContent } },
     async (request, reply) => {
-      await remove.execute(entryOf(request));
+      await inTurn(playlistKey(request), () => remove.execute(entryOf(request)));
       return reply.code(204).send();
     },
   );

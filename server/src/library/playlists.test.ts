@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, placeInPlaylist } from '@fernhour/domain';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../test/harness';
 import { outcome, tally, times } from '../../test/replies';
+import { buildApp } from '../app';
 import { contentItems } from '../catalogue/tables';
 
 const server = await startTestServer();
@@ -19,7 +20,7 @@ const items = rows.map((item) => item.id);
 const [a, b, c] = items;
 
 async function aPlaylist(contentIds = []) {
-  const { call } = await server.addMember();
+  const { call, token } = await server.addMember();
   const path = `/playlists/${randomUUID()}`;
   await call('PUT', path, { name: 'Evening' });
   const place = (id, body = {}, headers?) => call('PUT', `${path}/items/${id}`, body, headers);
@@ -27,6 +28,7 @@ async function aPlaylist(contentIds = []) {
   const read = async () => (await call('GET', '/playlists')).json();
   return {
     call,
+    token,
     path,
     place,
     read,
@@ -73,6 +75,32 @@ test('a move that races with removals revives nothing', async () => {
   const removals = items.slice(0, 6).map((id) => remove(id));
   expect(await tally([...moves, ...removals])).toEqual({ 204: 12 });
   expect((await order()).sort()).toEqual(items.slice(6, 12).sort());
+});
+
+test('a burst of edits to one playlist costs a few queries each', async (t) => {
+  const { place } = await aPlaylist();
+  const query = vi.spyOn(server.db.$client, 'query');
+  t.onTestFinished(() => query.mockRestore());
+  expect(await tally(items.slice(0, 40).map((id) => place(id)))).toEqual({ 204: 40 });
+  expect(query.mock.calls.length).toBeLessThanOrEqual(3 * 40);
+});
+
+test('two servers that race to fill a playlist stop at its limit', async (t) => {
+  const other = await buildApp(server.context);
+  t.onTestFinished(() => other.close());
+  const { token, path, place, order } = await aPlaylist();
+  const placeOnOther = (id) =>
+    other.inject({
+      method: 'PUT',
+      url: `/api${path}/items/${id}`,
+      payload: {},
+      headers: { authorization: `Bearer ${token}` },
+    });
+  expect(await tally(items.map((id, at) => (at % 2 ? place(id) : placeOnOther(id))))).toEqual({
+    204: 200,
+    '409 playlist_full': 5,
+  });
+  expect(await order()).toHaveLength(200);
 });
 
 test('any run of edits ends in the order that the app works out offline', async () => {
