@@ -44,8 +44,10 @@ export function beforeSignOut(farewell: () => unknown): () => void {
 /** Syncs, then moves the profile to this device's time zone if it is elsewhere. */
 export async function refreshAccount(): Promise<void> {
   await refreshLibrary();
+  const { user } = useAccount.getState();
+  if (!user || useLibrary.getState().stalled) return;
   const timezone = deviceTimeZone();
-  if (useLibrary.getState().stalled || useAccount.getState().user?.timezone === timezone) return;
+  if (user.timezone === timezone) return;
   currentReplica()?.write([{ kind: 'profile.save', patch: { timezone } }]);
 }
 

@@ -18,10 +18,12 @@ interface WorkoutPlace {
 
 /** Where a position falls among a video's markers, which are in order. */
 export function placeInWorkout(
-  segments: readonly Segment[],
+  markers: readonly Segment[],
   durationSec: number,
   positionSec: number,
 ): WorkoutPlace {
+  // A shorter video may have replaced the one that the markers were set on.
+  const segments = markers.filter(({ startSec }) => startSec < durationSec);
   const number = segments.filter(({ startSec }) => startSec <= positionSec + LANDING_SEC).length;
   const [before, current, next] = [-2, -1, 0].map((offset) => segments[number + offset]);
   const startSec = current?.startSec ?? 0;

@@ -46,3 +46,15 @@ test.each([
 ])('%s under a limit of %s is %s', (choice, max, capped) => {
   expect(capQuality(choice, max)).toBe(capped);
 });
+
+test('a marker past the end of the video is never next', () => {
+  const markers = [
+    { startSec: 0, label: 'Squats' },
+    { startSec: 1000, label: 'Lunges' },
+  ];
+  expect(placeInWorkout(markers, 900, 890)).toMatchObject({
+    leftSec: 10,
+    nextLabel: null,
+    nextSec: null,
+  });
+});
