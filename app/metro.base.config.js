@@ -11,5 +11,14 @@ module.exports = function metroConfig(projectRoot) {
   config.transformer.getTransformOptions = async (_entries, { platform }) => ({
     transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
   });
+  // The CommonJS build of react-native-css runs all of react-native-web at launch; its ES build does not.
+  config.resolver.resolveRequest = (context, name, platform) =>
+    context.resolveRequest(
+      platform === 'web' && name.startsWith('react-native-css/components/')
+        ? { ...context, isESMImport: true }
+        : context,
+      name,
+      platform,
+    );
   return withNativewind(config, { disableTypeScriptGeneration: true });
 };

@@ -1,5 +1,7 @@
 import { startCrashReports } from '@helper/crashReports';
+import { markFirstScreen } from '@helper/firstScreen';
 import { loadFonts } from '@helper/fonts';
+import { navigationRef } from '@navigation/navigate';
 import { openReminder } from '@navigation/reminderTaps';
 import { startPlayer } from '@player/start';
 import { provideServices, type Services } from '@services/index';
@@ -16,6 +18,7 @@ let launched: Promise<void> | undefined;
 async function start(services: Services): Promise<void> {
   startCrashReports();
   provideServices(services);
+  navigationRef.addListener('ready', markFirstScreen);
   await Promise.all([startData(), useAppearance.persist.rehydrate(), loadFonts()]);
   beforeSignOut(forgetWanted);
   beforeSignOut(forgetRoutineChoice);

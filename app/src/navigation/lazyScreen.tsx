@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { ScreenFailed } from '@components/CrashBoundary';
 import { Spinner } from '@components/ui/spinner';
 import { reportCrash } from '@helper/crashReports';
+import { firstScreenDrawn } from '@helper/firstScreen';
 
 const loaders: (() => Promise<void>)[] = [];
 
@@ -47,5 +48,6 @@ const idle = () =>
 
 /** Fetches every screen in idle time, so that the website opens them at once, and offline too. */
 export async function preloadScreens(): Promise<void> {
+  await firstScreenDrawn;
   for (const load of loaders) await idle().then(load);
 }

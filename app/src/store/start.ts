@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { firstScreenDrawn } from '@helper/firstScreen';
 import { onForeground } from '@helper/foreground';
 import { onOtherTabWrite } from '@helper/otherTabs';
 import { ACCOUNT_KEY, revokeRetiredTokens } from '@sync/credentials';
@@ -39,7 +40,7 @@ function revalidate() {
   void refreshLibrary();
 }
 
-function start() {
+async function start() {
   watchNetwork();
   beforeSignOut(evictRecipes);
   onForeground(catchUp);
@@ -49,8 +50,11 @@ function start() {
     if (changed(ACCOUNT_KEY)) await restoreAccount();
     await currentReplica()?.load();
   });
-  catchUp();
-  return restoreAccount();
+  await restoreAccount();
+  // Home needs the catalogue, but Welcome should not wait behind it.
+  if (useAccount.getState().user) void refreshCatalogue();
+  else void firstScreenDrawn.then(refreshCatalogue);
+  void revokeRetiredTokens();
 }
 
 /** Resolves once the stored account has been read. It never waits for the network. */
