@@ -32,9 +32,14 @@
       body :focus-visible {
         outline: 2px solid var(--accent-ink);
         outline-offset: 2px;
+        box-shadow: 0 0 0 2px var(--card);
       }
       body [tabindex='-1']:focus-visible {
         outline: none;
+        box-shadow: none;
+      }
+      body input:focus-visible {
+        box-shadow: none;
       }
       #root {
         display: flex;

@@ -1,14 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { SCENE_COLORS } from '@constants/tokens';
 import { frondPath } from '@helper/fern';
 
@@ -30,7 +23,7 @@ const STARS = Array.from({ length: 46 }, (_, index) => ({
   cx: `${(index * 61.8 + index ** 2 * 0.37) % 100}%`,
   cy: `${(index * 23.3 + index ** 2 * 1.13) % 62}%`,
   r: 0.6 + (index % 3) * 0.3,
-  opacity: 0.25 + (index % 4) * 0.13,
+  opacity: 0.18 + (index % 4) * 0.09,
 }));
 
 const FROND = frondPath({ pairs: 13, spread: 0.2, bend: 1.1 });
@@ -63,17 +56,19 @@ export const Landscape = memo(function Landscape({
       aria-hidden
       className="absolute inset-0 overflow-hidden"
       style={{ backgroundColor: sky[0] }}>
-      <Svg style={FILL}>
-        <Defs>
-          <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0.1} stopColor={sky[0]} />
-            <Stop offset={0.62} stopColor={sky[1]} />
-            <Stop offset={0.88} stopColor={sky[2]} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#sky${id})`} />
-        {scene === night && STARS.map((star) => <Circle key={star.cx} fill={orb} {...star} />)}
-      </Svg>
+      <LinearGradient colors={[sky[0], sky[1]]} locations={[0.15, 1]} style={{ flex: 1 }} />
+      <LinearGradient
+        colors={[sky[1], sky[2]]}
+        locations={[0, 0.65]}
+        style={{ height: landHeight * 0.85, marginTop: -1 }}
+      />
+      {scene === night && (
+        <Svg style={FILL}>
+          {STARS.map((star) => (
+            <Circle key={star.cx} fill={orb} {...star} />
+          ))}
+        </Svg>
+      )}
       <View className="absolute inset-x-0 bottom-0" style={{ height: landHeight }}>
         <Svg style={FILL} viewBox="0 0 1200 240" preserveAspectRatio="xMidYMax slice">
           <Defs>

@@ -18,10 +18,12 @@ export function Question({
   return (
     <View aria-live="polite" className="gap-2 pt-4">
       {icon && <IconDisc name={icon} size={56} />}
-      <Heading level={level} size="2xl" className="mt-2">
+      <Heading level={level} size="2xl" className="mt-2 web:text-balance">
         {title}
       </Heading>
-      <Text tone="muted">{children}</Text>
+      <Text tone="muted" className="web:text-pretty">
+        {children}
+      </Text>
     </View>
   );
 }

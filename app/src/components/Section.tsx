@@ -12,13 +12,13 @@ interface SectionProps {
 export function Section({ title, link, children }: SectionProps) {
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Heading className="flex-1">{title}</Heading>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <Heading className="shrink">{title}</Heading>
         {link && (
           <Button
             size="sm"
             variant="link"
-            className="-my-2.5 -mr-2 px-2"
+            className="-mx-2 -my-2.5 px-2"
             label={link.label}
             aria-label={`${link.label}: ${title}`}
             onPress={() => link.onPress()}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { useWide } from '@hooks/useWide';
 
@@ -16,8 +16,12 @@ interface ShelfProps<Item> {
 export function Shelf<Item extends { id: string }>({ items, renderItem }: ShelfProps<Item>) {
   const wide = useWide();
   const { side, contentWidth } = useScreenInsets();
-  const columns = Math.floor((contentWidth + GAP) / (CARD_WIDTH + GAP));
-  const width = wide ? (contentWidth + GAP) / columns - GAP : CARD_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  // Large text widens the cards, but the next one still peeks in.
+  const least = Math.min(CARD_WIDTH * Math.max(1, fontScale), contentWidth - 2 * GAP);
+  const columns = wide ? Math.floor((contentWidth + GAP) / (least + GAP)) : 1;
+  const fills = wide || (items.length === 1 && contentWidth < 2 * least);
+  const width = fills ? (contentWidth + GAP) / columns - GAP : least;
   return (
     <ScrollView
       horizontal

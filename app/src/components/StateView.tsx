@@ -17,11 +17,11 @@ interface StateViewProps {
 /** Fills a page that has nothing else to show. */
 export function StateView({ icon, title, message, tone, children }: StateViewProps) {
   return (
-    <View className="grow items-center justify-center px-5 py-12">
+    <View className="grow items-center justify-center px-5 py-6">
       <View className="w-full max-w-sm items-center gap-2">
         <IconDisc name={icon} size={80} tone={tone} />
         <Heading className="mt-3 max-w-full text-center">{title}</Heading>
-        <Text tone="muted" className="max-w-full text-center">
+        <Text tone="muted" className="max-w-full text-center web:text-balance">
           {message}
         </Text>
         {children && <View className="mt-4 gap-1">{children}</View>}

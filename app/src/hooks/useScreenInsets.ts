@@ -1,8 +1,7 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DRAWER_WIDTH, MEASURES, type Measure } from '@constants/layout';
-import { useWide } from './useWide';
+import { useWide, useWidth } from './useWide';
 
 /** The measured height of the minimised bar, from the bottom edge. Zero when nothing plays. */
 export const BarHeightContext = createContext(0);
@@ -12,7 +11,7 @@ export const FullScreenContext = createContext(false);
 
 /** Padding that centres a page's content and keeps its end clear of the minimised bar. */
 export function useScreenInsets(measure: Measure = 'grid') {
-  const { width } = useWindowDimensions();
+  const width = useWidth();
   const safe = useSafeAreaInsets();
   const wide = useWide();
   const fullScreen = use(FullScreenContext);

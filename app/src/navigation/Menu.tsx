@@ -9,7 +9,7 @@ import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
 import { useSubscribed } from '@hooks/useSubscribed';
 import { useAccount } from '@store/account';
-import { MENU_ENTRIES, menuEntry, type MenuEntry } from './menuEntries';
+import { activeEntry, MENU_ENTRIES, type MenuEntry } from './menuEntries';
 import { afterClosingMenu, go, openSection, useTrail } from './navigate';
 import { ROUTES } from './routes';
 
@@ -42,7 +42,7 @@ export function Menu() {
   const { top, bottom } = useSafeAreaInsets();
   const member = useAccount((state) => state.status === 'member');
   const subscribed = useSubscribed();
-  const section = useTrail(({ names }) => names.findLast(menuEntry));
+  const section = useTrail(({ names }) => activeEntry(names));
   return (
     <ScrollView
       role="navigation"

@@ -1,7 +1,7 @@
-import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
+import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { DRAWER_WIDTH } from '@constants/layout';
 import { hideSplash } from '@helper/splash';
 import { useTheme } from '@hooks/useTheme';
@@ -9,8 +9,8 @@ import { useWide } from '@hooks/useWide';
 import { BarDock } from './BarDock';
 import { preloadScreens } from './lazyScreen';
 import { linking } from './linking';
-import { Menu } from './Menu';
 import { menuEntry } from './menuEntries';
+import { MenuPanel, UnderMenu } from './MenuPanel';
 import { navigationRef, useCurrentScreen } from './navigate';
 import { Pages } from './Pages';
 import { ROUTES } from './routes';
@@ -19,21 +19,11 @@ const Drawer = createDrawerNavigator();
 
 function DockedPages() {
   return (
-    <BarDock>
-      <Pages />
-    </BarDock>
-  );
-}
-
-function DrawerContent({ permanent }: { permanent: boolean }) {
-  const shown = useDrawerStatus() === 'open' || permanent;
-  return (
-    // Off screen is not enough for a browser, whose Tab key would still reach the links.
-    <View
-      aria-hidden={!shown}
-      className={`flex-1 ${shown ? '' : 'web:invisible web:transition-[visibility] web:duration-300'}`}>
-      <Menu />
-    </View>
+    <UnderMenu>
+      <BarDock>
+        <Pages />
+      </BarDock>
+    </UnderMenu>
   );
 }
 
@@ -71,10 +61,10 @@ export function Navigation() {
       linking={linking}
       onReady={onReady}
       documentTitle={{
-        formatter: () => `${title} · Fernhour`,
+        formatter: (options) => `${options?.title ?? title} · Fernhour`,
       }}>
       <Drawer.Navigator
-        drawerContent={() => !fullScreen && <DrawerContent permanent={permanent} />}
+        drawerContent={() => !fullScreen && <MenuPanel permanent={permanent} />}
         screenOptions={{
           headerShown: false,
           drawerType: permanent ? 'permanent' : 'front',

@@ -18,5 +18,17 @@ export const MENU_ENTRIES = [
 
 export type MenuEntry = (typeof MENU_ENTRIES)[number];
 
+/** The entry that an inner page belongs to, however it was reached. */
+const PARENTS: Partial<Record<RouteName, MenuEntry['name']>> = {
+  Routine: 'Home',
+  Recipe: 'Eat',
+  ShoppingList: 'Eat',
+  Playlist: 'Playlists',
+  Reminders: 'Settings',
+};
+
+export const activeEntry = (trail: RouteName[]): RouteName | undefined =>
+  trail.map((name) => PARENTS[name] ?? name).findLast(menuEntry);
+
 export const menuEntry = (name: RouteName): MenuEntry | undefined =>
   MENU_ENTRIES.find((entry) => entry.name === name);

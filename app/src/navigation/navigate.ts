@@ -56,8 +56,9 @@ export function openSection<Name extends RouteName>(name: Name, ...rest: ParamsO
   });
 }
 
-/** Leaves the current screen for Home, so that Back does not return to it. */
-export const returnHome = (): void => navigationRef.dispatch(StackActions.popTo('Home'));
+/** Leaves the current screen for another, so that Back does not return to it. */
+export const returnTo = (name: RouteName): void => navigationRef.dispatch(StackActions.popTo(name));
+export const returnHome = (): void => returnTo('Home');
 
 /** Goes Home when there is nothing to go back to, as after following a link. */
 export function goBack(): void {
@@ -66,6 +67,7 @@ export function goBack(): void {
 }
 
 export const openMenu = (): void => navigationRef.dispatch(DrawerActions.openDrawer());
+export const closeMenu = (): void => navigationRef.dispatch(DrawerActions.closeDrawer());
 
 /** An open drawer is an entry in the browser's history, which must be gone before the next is added. */
 export function afterClosingMenu(move: () => void): void {
@@ -75,5 +77,5 @@ export function afterClosingMenu(move: () => void): void {
     stop();
     setTimeout(move);
   });
-  navigationRef.dispatch(DrawerActions.closeDrawer());
+  closeMenu();
 }

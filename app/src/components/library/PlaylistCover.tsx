@@ -15,7 +15,7 @@ export function PlaylistCover({ playlist, className }: { playlist: Playlist; cla
   return (
     <View
       className={`flex-row flex-wrap content-center justify-center overflow-hidden bg-accent-tint ${className}`}>
-      {distinct.length === 0 && <Icon name="musical-notes-outline" size={24} color="accentInk" />}
+      {distinct.length === 0 && <Icon name="albums-outline" size={24} color="accentInk" />}
       {distinct.slice(0, mosaic ? 4 : 1).map((url) => (
         <Cover key={url} url={url} className={mosaic ? 'h-[50%] w-[50%]' : 'h-full w-full'} />
       ))}

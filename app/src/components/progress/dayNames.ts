@@ -6,11 +6,11 @@ const formatter = (options: Intl.DateTimeFormatOptions) => {
 };
 
 export const weekdayName = formatter({ weekday: 'long' });
-const thisYear = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
+export const longDate = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
 const otherYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 
 export function dayName(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
   if (date === shiftDate(today, -1)) return 'Yesterday';
-  return date.slice(0, 4) === today.slice(0, 4) ? thisYear(date) : otherYear(date);
+  return date.slice(0, 4) === today.slice(0, 4) ? longDate(date) : otherYear(date);
 }

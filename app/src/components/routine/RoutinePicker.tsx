@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { NEED_CHOICES } from '@constants/needs';
 import { haptics } from '@helper/haptics';
 import { toggled } from '@helper/toggled';
+import { useTightFit } from '@hooks/useTightFit';
 import { useWide } from '@hooks/useWide';
 import { useCatalogue } from '@store/catalogue';
 import { useRoutineChoice } from '@store/routine';
+import { useColumns } from '../catalogue/useColumns';
 import { Stepper } from '../Stepper';
 import { Card } from '../ui/card';
 import { Chip } from '../ui/chip';
@@ -18,11 +20,13 @@ const choose = useRoutineChoice.setState;
 
 function NeedTile({ need, selected }: { need: Need; selected: boolean }) {
   const { label, icon } = NEED_CHOICES[need];
+  const inOneRow = useColumns(68) >= NEEDS.length;
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      className={`flex-1 items-center gap-1 rounded-lg border-2 py-2 ${selected ? 'border-accent bg-accent-tint' : 'border-page bg-page'}`}
+      style={{ flexBasis: inOneRow ? 0 : '40%' }}
+      className={`grow items-center gap-1 rounded-lg border-2 py-2 ${selected ? 'border-accent bg-accent-tint' : 'border-page bg-page'}`}
       onPress={() => {
         haptics.medium();
         choose({ need });
@@ -74,18 +78,25 @@ function Equipment() {
 }
 
 /** Asks for the time, the need and the equipment. `children` is the action that follows. */
-export function RoutinePicker({ children }: { children?: ReactNode }) {
+export function RoutinePicker({
+  children,
+  className = '',
+}: {
+  children?: ReactNode;
+  className?: string;
+}) {
   const wide = useWide();
+  const { narrow } = useTightFit();
   const { minutes, need } = useRoutineChoice();
   return (
-    <Card className="gap-3">
+    <Card className={`justify-between gap-3 ${className}`}>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Heading aria-live="polite" size={wide ? 'xl' : 'lg'}>
-            I have {minutes} minutes
+            I have {minutes} {narrow ? 'min' : 'minutes'}
           </Heading>
           <Text size="sm" tone="muted">
-            What do you need most?
+            What do you need?
           </Text>
         </View>
         <Stepper
@@ -96,7 +107,7 @@ export function RoutinePicker({ children }: { children?: ReactNode }) {
         />
       </View>
       <View className="flex-row items-center gap-4">
-        <View role="radiogroup" aria-label="Need" className="flex-1 flex-row gap-1.5">
+        <View role="radiogroup" aria-label="Need" className="flex-1 flex-row flex-wrap gap-1.5">
           {NEEDS.map((option) => (
             <NeedTile key={option} need={option} selected={option === need} />
           ))}

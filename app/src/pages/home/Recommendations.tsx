@@ -1,5 +1,5 @@
 import { recommend, type DayPart } from '@fernhour/domain';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { ItemCard } from '@components/catalogue/ItemCard';
 import { Section } from '@components/Section';
 import { Shelf } from '@components/Shelf';
@@ -16,7 +16,14 @@ const SHELVES = {
   nutrition: { title: 'Something good to eat', section: 'Eat' },
 } as const;
 
-export function Recommendations({ dayPart }: { dayPart: DayPart }) {
+/** A shelf for each goal. `afterFirst` goes between the first and the second. */
+export function Recommendations({
+  dayPart,
+  afterFirst,
+}: {
+  dayPart: DayPart;
+  afterFirst: ReactNode;
+}) {
   const { content, recipes } = useCatalogue();
   const goals = useAccount(({ user }) => user?.goals);
   const preferredMinutes = useAccount(({ user }) => user?.preferredMinutes ?? 20);
@@ -31,7 +38,7 @@ export function Recommendations({ dayPart }: { dayPart: DayPart }) {
     [content, recipes, goals, preferredMinutes, subscribed, today, dayPart],
   );
 
-  return shelves.map(({ goal, items }) => (
+  const [first, ...rest] = shelves.map(({ goal, items }) => (
     <Section
       key={goal}
       title={SHELVES[goal].title}
@@ -39,4 +46,11 @@ export function Recommendations({ dayPart }: { dayPart: DayPart }) {
       <Shelf items={items} renderItem={(item) => <ItemCard item={item} />} />
     </Section>
   ));
+  return (
+    <>
+      {first}
+      {afterFirst}
+      {rest}
+    </>
+  );
 }

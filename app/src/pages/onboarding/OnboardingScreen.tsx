@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BesideLandscape } from '@components/BesideLandscape';
 import { Question } from '@components/Question';
 import { ScrollBody } from '@components/Screen';
 import { Button, IconButton } from '@components/ui/button';
@@ -19,7 +20,7 @@ function finish({ goals, preferredMinutes }: Answers, reminderTime: string | nul
   updateProfile({ goals, preferredMinutes, onboarded: true });
 }
 
-export default function OnboardingScreen() {
+function Questions() {
   const { top } = useSafeAreaInsets();
   const { side } = useScreenInsets('form');
   const [index, setIndex] = useState(0);
@@ -96,5 +97,13 @@ export default function OnboardingScreen() {
         <Choices answers={answers} onAnswer={(answer) => setAnswers({ ...answers, ...answer })} />
       </ScrollBody>
     </View>
+  );
+}
+
+export default function OnboardingScreen() {
+  return (
+    <BesideLandscape>
+      <Questions />
+    </BesideLandscape>
   );
 }

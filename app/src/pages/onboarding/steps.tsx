@@ -1,7 +1,7 @@
 import type { Goal, PreferredMinutes } from '@fernhour/domain';
 import type { ReactNode } from 'react';
 import { GoalChoices, LengthChoices } from '@components/ProfileChoices';
-import { TimeField } from '@components/reminders/TimeField';
+import { TimeChoices } from './TimeChoices';
 
 export interface Answers {
   goals: Goal[];
@@ -41,7 +41,7 @@ export const STEPS: [Step, ...Step[]] = [
     hint: 'A habit is easier to keep when it has a time of its own.',
     isAnswered: () => true,
     Choices: ({ answers, onAnswer }) => (
-      <TimeField value={answers.time} onChange={(time) => onAnswer({ time })} />
+      <TimeChoices value={answers.time} onChange={(time) => onAnswer({ time })} />
     ),
   },
 ];

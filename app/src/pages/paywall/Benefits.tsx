@@ -1,5 +1,6 @@
 import { CATEGORY_OF, countOf, type Category } from '@fernhour/domain';
 import { View } from 'react-native';
+import { useColumns } from '@components/catalogue/useColumns';
 import { IconDisc, type IconName } from '@components/ui/icon';
 import { Text } from '@components/ui/text';
 import { useCatalogue } from '@store/catalogue';
@@ -15,8 +16,11 @@ function Benefit({
   count: number;
   noun: string;
 }) {
+  const paired = useColumns(136) > 1;
   return (
-    <View className="grow basis-[45%] flex-row items-center gap-2.5">
+    <View
+      className="grow flex-row items-center gap-2.5"
+      style={{ flexBasis: paired ? '45%' : '100%' }}>
       <IconDisc square name={icon} size={36} />
       <View className="flex-1">
         <Text size="sm" weight="bold">
@@ -39,7 +43,7 @@ export function Benefits() {
   return (
     <View className="flex-row flex-wrap gap-3">
       <Benefit
-        icon="flower-outline"
+        icon="leaf-outline"
         title="Feel calmer"
         count={countIn('meditate')}
         noun="meditation"

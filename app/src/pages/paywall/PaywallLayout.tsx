@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@components/billing/LegalLinks';
 import { LightStatusBar } from '@components/LightStatusBar';
 import { Text } from '@components/ui/text';
 import { useScreenInsets } from '@hooks/useScreenInsets';
+import { useTightFit } from '@hooks/useTightFit';
 import { useWide } from '@hooks/useWide';
 import { Benefits } from './Benefits';
 import { Showcase } from './Showcase';
@@ -22,7 +23,7 @@ export function PaywallLayout({ children, actions, seller }: PaywallLayoutProps)
   const { side } = useScreenInsets('form');
   const { bottom } = useSafeAreaInsets();
   // On a short screen the prices come before the pitch, so that they show without scrolling.
-  const short = useWindowDimensions().height < 740 && !wide;
+  const short = useTightFit().short && !wide;
 
   const body = (
     <>

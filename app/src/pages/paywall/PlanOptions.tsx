@@ -4,6 +4,7 @@ import { PLAN_NAMES } from '@components/billing/wording';
 import { OptionCard } from '@components/OptionCard';
 import { Bone, Skeleton } from '@components/ui/skeleton';
 import { Text } from '@components/ui/text';
+import { useTightFit } from '@hooks/useTightFit';
 import { BILLED_EVERY, savingText } from './offerWording';
 
 function BestValue({ percent }: { percent: number }) {
@@ -25,9 +26,11 @@ interface PlanOptionsProps {
 export function PlanOptions({ offers, chosen, onChoose }: PlanOptionsProps) {
   const percentOf = (offer: PlanOffer) => savingOf(offer, offers)?.percent ?? 0;
   const best = Math.max(...offers.map(percentOf));
+  // The longest plan starts out chosen, so it must show where not all three can.
+  const listed = useTightFit().narrow ? [...offers].reverse() : offers;
   return (
     <View role="radiogroup" aria-label="Plans" className="gap-3">
-      {offers.map((offer) => (
+      {listed.map((offer) => (
         <View key={offer.plan}>
           <OptionCard
             role="radio"

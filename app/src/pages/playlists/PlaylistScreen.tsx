@@ -7,7 +7,7 @@ import { StateView } from '@components/StateView';
 import { Button, IconButton } from '@components/ui/button';
 import { motion } from '@navigation/chunks';
 import { lazyScreen } from '@navigation/lazyScreen';
-import { goBack, openSection } from '@navigation/navigate';
+import { openSection, returnTo } from '@navigation/navigate';
 import type { ScreenProps } from '@navigation/routes';
 import { useLibrary } from '@store/library';
 import { placePlaylistItem } from '@store/writes';
@@ -33,7 +33,7 @@ function Contents({ playlist, onAdd }: { playlist: Playlist; onAdd: () => void }
     return (
       <ScrollBody>
         <StateView
-          icon="musical-notes-outline"
+          icon="albums-outline"
           title={playlist.name}
           message="Nothing here yet. Add meditations, workouts and sounds in the order you want them.">
           <Button icon="add" label="Add items" onPress={onAdd} />
@@ -73,7 +73,7 @@ function Gone() {
   return (
     <ScrollBody>
       <StateView
-        icon="musical-notes-outline"
+        icon="albums-outline"
         title="This playlist isn't here"
         message="It may have been deleted, or it belongs to another account.">
         <Button label="See your playlists" onPress={() => openSection('Playlists')} />
@@ -106,7 +106,11 @@ export default function PlaylistScreen({ route }: ScreenProps<'Playlist'>) {
       </WhenLoaded>
       {playlist && sheet === 'add' && <AddItemsSheet playlist={playlist} onClose={close} />}
       {playlist && sheet === 'options' && (
-        <PlaylistOptions playlist={playlist} onClose={close} onDeleted={goBack} />
+        <PlaylistOptions
+          playlist={playlist}
+          onClose={close}
+          onDeleted={() => returnTo('Playlists')}
+        />
       )}
     </Screen>
   );

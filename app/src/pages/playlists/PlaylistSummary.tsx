@@ -14,7 +14,7 @@ export function PlaylistSummary({ playlist, onAdd }: { playlist: Playlist; onAdd
   const subscribed = useSubscribed();
   const { entries, available, summary } = useEntries(playlist);
   const skipped = entries.length - available.filter((item) => isPlayable(item, subscribed)).length;
-  const width = wide ? '' : 'grow';
+  const width = wide ? '' : 'grow px-4';
   const buttons = (
     <View className="flex-row flex-wrap gap-3">
       <Button
@@ -35,7 +35,9 @@ export function PlaylistSummary({ playlist, onAdd }: { playlist: Playlist; onAdd
         />
         <View className="flex-1 gap-4">
           <View className="gap-0.5">
-            <Heading size="xl">{playlist.name}</Heading>
+            <Heading size="xl" numberOfLines={3}>
+              {playlist.name}
+            </Heading>
             <Text tone="muted">{summary}</Text>
             {skipped > 0 && (
               <Text size="sm" tone="muted">

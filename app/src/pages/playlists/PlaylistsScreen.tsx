@@ -72,7 +72,7 @@ export default function PlaylistsScreen() {
         ) : (
           <ScrollBody>
             <StateView
-              icon="musical-notes-outline"
+              icon="albums-outline"
               title="Create your first playlist"
               message="Line up meditations, workouts and sounds, and play them in one go.">
               <Button {...create} />

@@ -6,6 +6,7 @@ import { Caption } from '@components/library/Caption';
 import { Icon } from '@components/ui/icon';
 import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
+import { useTightFit } from '@hooks/useTightFit';
 import { openListed } from '@navigation/gates';
 import { useCatalogue } from '@store/catalogue';
 
@@ -17,6 +18,7 @@ const timePlayed = (seconds: number) =>
 export const SessionRow = memo(function SessionRow({ session }: { session: Session }) {
   const { contentId, title, category, secondsPlayed, durationSec, completed } = session;
   const item = useCatalogue(({ contentById }) => contentById.get(contentId));
+  const { narrow } = useTightFit();
   const played = timePlayed(secondsPlayed) + (completed ? '' : ` of ${formatLength(durationSec)}`);
   const row = {
     'aria-label': `${title}, ${played}, ${completed ? 'completed' : 'not finished'}`,
@@ -28,9 +30,11 @@ export const SessionRow = memo(function SessionRow({ session }: { session: Sessi
         {completed && (
           <View className="flex-row items-center gap-1">
             <Icon name="checkmark-circle" size={16} color="accentInk" />
-            <Text size="xs" weight="semibold" tone="accentInk">
-              Completed
-            </Text>
+            {!narrow && (
+              <Text size="xs" weight="semibold" tone="accentInk">
+                Completed
+              </Text>
+            )}
           </View>
         )}
       </>

@@ -5,6 +5,7 @@ import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
 import { haptics } from '@helper/haptics';
 import { toggled } from '@helper/toggled';
+import { useTightFit } from '@hooks/useTightFit';
 
 interface DayPickerProps {
   value: number[];
@@ -13,12 +14,14 @@ interface DayPickerProps {
 }
 
 export function DayPicker({ value, onChange, error }: DayPickerProps) {
+  // Seven targets of 44 need some of a small phone's gutters.
+  const { narrow } = useTightFit();
   return (
     <View className="gap-2">
       <Text aria-hidden size="sm" weight="semibold">
         Days
       </Text>
-      <View role="group" aria-label="Days" className="flex-row justify-between gap-1">
+      <View role="group" aria-label="Days" className={`flex-row ${narrow ? '-mx-3.5' : '-mx-1.5'}`}>
         {WEEKDAY_NAMES.map((name, index) => {
           const on = value.includes(index + 1);
           return (
@@ -27,18 +30,21 @@ export function DayPicker({ value, onChange, error }: DayPickerProps) {
               role="checkbox"
               aria-label={name}
               aria-checked={on}
-              className={`size-11 shrink items-center justify-center ${on ? 'rounded-full bg-accent' : 'rounded-md bg-card'}`}
+              className="min-h-11 flex-1 items-center justify-center rounded-md"
               onPress={() => {
                 haptics.light();
                 onChange(toggled(value, index + 1));
               }}>
-              <Text
-                size="sm"
-                weight="bold"
-                maxFontSizeMultiplier={1.4}
-                tone={on ? 'onAccent' : 'muted'}>
-                {name.slice(0, 2)}
-              </Text>
+              <View
+                className={`size-10 items-center justify-center ${on ? 'rounded-full bg-accent' : 'rounded-md bg-card'}`}>
+                <Text
+                  size="sm"
+                  weight="bold"
+                  maxFontSizeMultiplier={1.4}
+                  tone={on ? 'onAccent' : 'muted'}>
+                  {name.slice(0, 2)}
+                </Text>
+              </View>
             </Pressable>
           );
         })}

@@ -16,6 +16,7 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
     formatTime(reminder.time),
     describeWeekdays(reminder.weekdays),
   ];
+  const tone = reminder.enabled ? 'ink' : 'muted';
   return (
     <Card className="flex-row items-center p-0 pr-3">
       <Pressable
@@ -24,11 +25,14 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
         onPress={onEdit}>
         <IconDisc square name={kind.icon} />
         <View className="flex-1">
-          <Text size="xl" weight="bold" tone={reminder.enabled ? 'ink' : 'muted'}>
+          <Text size="xl" weight="bold" tone={tone}>
             {time}
           </Text>
+          <Text size="sm" weight="semibold" tone={tone}>
+            {name}
+          </Text>
           <Text size="sm" tone="muted">
-            {name} · {days}
+            {days}
           </Text>
         </View>
       </Pressable>

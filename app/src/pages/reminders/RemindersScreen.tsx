@@ -22,7 +22,7 @@ function NoReminders() {
     <StateView
       icon="notifications-outline"
       title="Give your habit a time"
-      message="Add a reminder to meditate, move or read the day’s affirmation."
+      message="Add a reminder to meditate, move or read the day's affirmation."
     />
   );
 }

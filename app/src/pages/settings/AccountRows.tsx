@@ -47,7 +47,7 @@ function SignOutRow() {
         title={
           unsent > 0 ? `${countOf(unsent, 'change')} not sent yet` : 'Everything has been sent'
         }
-        message="Unsent changes stay on this device and go out when you next sign in here. Until then, your other devices won’t have them."
+        message="Unsent changes stay on this device and go out when you next sign in here. Until then, your other devices won't have them."
         confirmLabel="Sign out"
         onConfirm={() => void signOut()}
         onClose={() => setAsking(false)}

@@ -1,13 +1,24 @@
 import { codeRequestSchema } from '@fernhour/domain/schemas';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { LegalLinks } from '@components/billing/LegalLinks';
 import { FormInput } from '@components/FormInput';
 import { Question } from '@components/Question';
 import { ScrollBody } from '@components/Screen';
 import { Button } from '@components/ui/button';
 import { messageOf } from '@helper/errors';
+import { go } from '@navigation/navigate';
 import { requestCode } from '@store/account';
+
+const WORDING = {
+  signup: {
+    title: 'Create your account',
+    otherWay: 'I already have an account',
+    otherScreen: 'SignIn',
+  },
+  signin: { title: 'Welcome back', otherWay: 'I am new to Fernhour', otherScreen: 'SignUp' },
+} as const;
 
 interface EmailStepProps {
   mode: 'signup' | 'signin';
@@ -16,6 +27,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ mode, email, onSent }: EmailStepProps) {
+  const { title, otherWay, otherScreen } = WORDING[mode];
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: standardSchemaResolver(codeRequestSchema),
     defaultValues: { email },
@@ -32,10 +44,8 @@ export function EmailStep({ mode, email, onSent }: EmailStepProps) {
 
   return (
     <ScrollBody measure="form">
-      <Question
-        icon="leaf-outline"
-        title={mode === 'signup' ? 'Create your account' : 'Welcome back'}>
-        We’ll send you a six-digit code. There is no password to remember.
+      <Question icon="leaf-outline" title={title}>
+        We send you a six-digit code. There is no password to remember.
       </Question>
       <FormInput
         control={control}
@@ -51,7 +61,10 @@ export function EmailStep({ mode, email, onSent }: EmailStepProps) {
         enterKeyHint="send"
         onSubmitEditing={submit}
       />
-      <Button label="Send code" busy={formState.isSubmitting} onPress={submit} />
+      <View className="gap-2">
+        <Button label="Send code" busy={formState.isSubmitting} onPress={submit} />
+        <Button size="sm" variant="plain" label={otherWay} onPress={() => go(otherScreen)} />
+      </View>
       <LegalLinks />
     </ScrollBody>
   );

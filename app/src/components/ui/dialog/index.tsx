@@ -40,18 +40,18 @@ export function Dialog({
             </Text>
           </View>
           {children}
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <Button
               size="sm"
               variant="secondary"
-              className="flex-1"
+              className="min-w-28 grow"
               label={cancelLabel}
               onPress={overlay.onClose}
             />
             <Button
               size="sm"
               variant={destructive ? 'danger' : 'primary'}
-              className="flex-1"
+              className="min-w-28 grow"
               label={confirmLabel}
               busy={busy}
               onPress={onConfirm}

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@hooks/useReducedMotion';
 import { Modal } from './Modal';
+import { useScreenBeneath } from './useScreenBeneath';
 
 export interface OverlayProps {
   open: boolean;
@@ -19,6 +20,7 @@ export function Overlay({
   children,
   align,
 }: OverlayProps & { align: 'center' | 'bottom' }) {
+  const inFront = useScreenBeneath(open, onClose);
   const still = useReducedMotion();
   const { top, bottom } = useSafeAreaInsets();
   const margin =
@@ -28,7 +30,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={open}
+      visible={open && inFront}
       aria-label={title}
       animationType={still ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}

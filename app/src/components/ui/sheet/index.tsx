@@ -26,7 +26,7 @@ export function Sheet({ children, footer, ...overlay }: OverlayProps & { footer?
           contentContainerClassName="gap-4 px-5 pt-2 pb-5">
           {children}
         </ScrollView>
-        {footer && <View className="gap-2 px-5 pb-5">{footer}</View>}
+        {footer && <View className="gap-2 border-t border-border px-5 pt-3 pb-5">{footer}</View>}
       </View>
     </Overlay>
   );

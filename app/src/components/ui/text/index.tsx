@@ -30,6 +30,9 @@ const look = tva({
   },
 });
 
+/** How far the device's text size may enlarge each size. Headlines are large already. */
+const MOST_GROWTH = { xs: 2, sm: 2, md: 2, lg: 2, xl: 1.7, '2xl': 1.4, '3xl': 1.4, '4xl': 1.4 };
+
 export type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof look>;
 
 export function Text({
@@ -41,7 +44,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[size]}
       className={look({ size, weight, tone, class: className })}
       {...props}
     />
