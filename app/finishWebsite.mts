@@ -11,9 +11,15 @@ for (const name of (await readdir(SCRIPTS)).filter((file) => /^index-.*\.js$/.te
 }
 
 // Precaching waits, so that it does not compete with the first screen for the connection.
-await writeFile('dist/offline.js', `setTimeout(() => navigator.serviceWorker?.register('/sw.js').catch(() => {}), 3000);\n`);
+await writeFile(
+  'dist/offline.js',
+  `setTimeout(() => navigator.serviceWorker?.register('/sw.js').catch(() => {}), 3000);\n`,
+);
 const page = await readFile('dist/index.html', 'utf8');
-await writeFile('dist/index.html', page.replace('</body>', '<script src="/offline.js" defer></script></body>'));
+await writeFile(
+  'dist/index.html',
+  page.replace('</body>', '<script src="/offline.js" defer></script></body>'),
+);
 
 const { warnings } = await generateSW({
   swDest: 'dist/sw.js',
