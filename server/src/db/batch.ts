@@ -23,7 +23,7 @@ export const placeInBatch = sql<number>`place::int`;
 /** Turns a query over `BATCH` into a look-up of one key, which shares its trip to the database. */
 export function batchedLookUp<Row extends { placeInBatch: number }>(query: {
   execute: (values: { keys: string }) => Promise<Row[]>;
-}): (key: Record<string, string | null>) => Promise<Row | undefined> {
+}): (key: object) => Promise<Row | undefined> {
   const keys: object[] = [];
   const readAll = oncePerTurn(async () => {
     const rows = await query.execute({ keys: JSON.stringify(keys.splice(0)) });
