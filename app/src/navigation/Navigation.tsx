@@ -35,7 +35,7 @@ function onReady() {
 export function Navigation() {
   const { scheme, colors } = useTheme();
   const current = useCurrentScreen();
-  const { fullScreen, title } = ROUTES[current];
+  const { fullScreen } = ROUTES[current];
   const permanent = useWide() && !fullScreen;
 
   const theme = useMemo(
@@ -60,9 +60,7 @@ export function Navigation() {
       theme={theme}
       linking={linking}
       onReady={onReady}
-      documentTitle={{
-        formatter: (options) => `${options?.title ?? title} · Fernhour`,
-      }}>
+      documentTitle={{ enabled: false }}>
       <Drawer.Navigator
         drawerContent={() => !fullScreen && <MenuPanel permanent={permanent} />}
         screenOptions={{

@@ -6,6 +6,7 @@ import { FullScreenContext } from '@hooks/useScreenInsets';
 import { useAccount } from '@store/account';
 import { Invitation } from './Invitation';
 import { ROUTES, type RouteName } from './routes';
+import { useTabTitle } from './useTabTitle';
 
 // A browser's history has no end, so only the latest screens in it stay mounted.
 const KEPT_SCREENS = Platform.OS === 'web' ? 5 : Infinity;
@@ -15,7 +16,7 @@ export function ScreenFrame({
   route,
   children,
 }: {
-  route: { key: string; name: RouteName };
+  route: { key: string; name: RouteName; params?: { id?: string } };
   children: ReactNode;
 }) {
   const { fullScreen = false, invitation } = ROUTES[route.name];
@@ -25,6 +26,7 @@ export function ScreenFrame({
     return position < 0 || routes.length - position <= KEPT_SCREENS;
   });
   const focused = useIsFocused();
+  useTabTitle(route.name, route.params?.id ?? '', focused);
   const page = useRef<View>(null);
 
   useEffect(() => {

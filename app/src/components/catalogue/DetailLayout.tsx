@@ -12,6 +12,7 @@ import type { Listed } from './useListing';
 
 /** The bar that holds Back, and the part of the panel that overlaps the cover. */
 const COVERED_HEIGHT = 84;
+const LONG_TITLE = 48;
 
 interface DetailLayoutProps {
   item: Listed;
@@ -33,12 +34,14 @@ export function DetailLayout({ item, kind, summary, children }: DetailLayoutProp
 
   const back = <IconButton icon="chevron-back" label="Back" variant="secondary" onPress={goBack} />;
   const intro = (
-    <View className="gap-4">
+    <View className={`gap-4 ${twoColumns ? 'flex-1' : ''}`}>
       <View className="gap-1">
         <Text size="sm" weight="semibold" tone="accentInk">
           {kind}
         </Text>
-        <Heading level={1} size={twoColumns ? '3xl' : '2xl'}>
+        <Heading
+          level={1}
+          size={item.title.length > LONG_TITLE ? 'xl' : twoColumns ? '3xl' : '2xl'}>
           {item.title}
         </Heading>
       </View>
@@ -76,25 +79,21 @@ export function DetailLayout({ item, kind, summary, children }: DetailLayoutProp
           setPastCover(nativeEvent.contentOffset.y > coverHeight - COVERED_HEIGHT)
         }
         contentContainerStyle={{ gap: 24, paddingHorizontal: side, paddingBottom: bottom }}>
-        {twoColumns ? (
-          <View className="gap-4 pt-7 pb-2">
-            {back}
-            <View className="flex-row items-center gap-8">
-              <Cover
-                url={item.coverUrl}
-                className="flex-1 rounded-2xl"
-                style={{ aspectRatio: 1.4 }}
-              />
-              <View className="flex-1">{intro}</View>
-            </View>
-          </View>
-        ) : (
-          <View>
-            <Cover url={item.coverUrl} style={{ height: coverHeight, marginHorizontal: -side }} />
+        {twoColumns && <View className="-mb-2 pt-7">{back}</View>}
+        {/* One tree serves both layouts, so that turning a phone keeps an open sheet. */}
+        <View className={twoColumns ? 'flex-row items-center gap-8 pb-2' : ''}>
+          <Cover
+            url={item.coverUrl}
+            className={twoColumns ? 'flex-1 rounded-2xl' : ''}
+            style={
+              twoColumns ? { aspectRatio: 1.4 } : { height: coverHeight, marginHorizontal: -side }
+            }
+          />
+          {!twoColumns && (
             <View className="-mt-6 h-7 rounded-t-2xl bg-page" style={{ marginHorizontal: -side }} />
-            {intro}
-          </View>
-        )}
+          )}
+          {intro}
+        </View>
         {children}
       </ScrollView>
     </View>

@@ -16,7 +16,7 @@ export const ItemCard = memo(function ItemCard({ item }: { item: Listed }) {
       className="grow rounded-xl bg-card shadow-sm"
       onPress={() => openListed(item)}>
       <Cover url={item.thumbUrl} className="rounded-t-xl" style={{ aspectRatio: 1.5 }}>
-        <View className="absolute bottom-2 left-2">
+        <View className="absolute right-1 bottom-2 left-2 items-start">
           <Badge label={card.badge} />
         </View>
         {locked && (

@@ -32,7 +32,7 @@ function Title({ item, dim, docked }: ControlsProps & { docked?: boolean }) {
         className={align}>
         {item.title}
       </Heading>
-      <Text tone="onNightMuted" className={`tabular-nums ${align}`}>
+      <Text tone="onNightMuted" numberOfLines={2} className={`tabular-nums ${align}`}>
         {played ? `On a loop · ${played} played` : byline}
       </Text>
     </View>

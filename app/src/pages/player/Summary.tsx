@@ -64,7 +64,7 @@ function Recap({ item }: { item: ContentSummary }) {
         <Heading level={1} aria-live="polite" tone="onNight" className="mt-1 text-center">
           {title}
         </Heading>
-        <Text tone="onNightMuted" className="max-w-full text-center">
+        <Text tone="onNightMuted" numberOfLines={2} className="max-w-full text-center">
           {label ?? item.title}
         </Text>
       </View>

@@ -26,7 +26,7 @@ export function Ideas({ onPick }: { onPick: (query: string) => void }) {
     const ids = new Set(content.map((item) => item.trainerId));
     return trainers.filter(({ id }) => ids.has(id)).slice(0, TRAINERS_SHOWN);
   }, [content, trainers]);
-  const columns = Math.min(8, useColumns(110));
+  const columns = Math.min(8, useColumns(86));
 
   return (
     <ScrollBody>
@@ -55,7 +55,7 @@ export function Ideas({ onPick }: { onPick: (query: string) => void }) {
                 style={{ width: `${99.9 / columns}%` }}
                 onPress={() => onPick(name)}>
                 <Cover url={photoUrl} className="size-20 rounded-full" />
-                <Text size="xs" weight="semibold" numberOfLines={2} className="text-center">
+                <Text size="xs" weight="semibold" numberOfLines={3} className="px-0.5 text-center">
                   {name.replace(' ', '\n')}
                 </Text>
               </Pressable>

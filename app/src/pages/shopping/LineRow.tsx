@@ -26,12 +26,14 @@ export const LineRow = memo(
             tick(entries, !checked);
           }}>
           <Tick on={checked} />
-          <Text tone={tone} className={`flex-1 ${checked ? 'line-through' : ''}`}>
-            {name}
-          </Text>
-          <Text weight="semibold" tone={tone} className="max-w-2/5 text-right">
-            {qty}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+            <Text tone={tone} className={`shrink ${checked ? 'line-through' : ''}`}>
+              {name}
+            </Text>
+            <Text weight="semibold" tone={tone} className="shrink">
+              {qty}
+            </Text>
+          </View>
         </Pressable>
         <Pressable
           aria-label={`Remove ${item}`}

@@ -3,6 +3,8 @@ import type { ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
 
 const look = tva({
+  // A browser would otherwise let one long word push its neighbours out of a row.
+  base: 'web:min-w-0',
   variants: {
     size: {
       xs: 'text-xs',

@@ -86,7 +86,13 @@ export default function BreathView({ item }: { item: ContentSummary }) {
                 {word}
               </Text>
             )}
-            <Heading level={1} size="lg" weight="semibold" tone="onNight" className="text-center">
+            <Heading
+              level={1}
+              size="lg"
+              weight="semibold"
+              tone="onNight"
+              numberOfLines={2}
+              className="text-center">
               {item.title}
             </Heading>
             <Text size="sm" tone="onNightMuted" className="min-h-5 text-center">
