@@ -5,15 +5,12 @@ import { eq } from 'drizzle-orm';
 import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, test } from './support/fixtures';
 import type { Stage } from './support/stage';
-import { button, heading } from './support/steps';
+import { button, cutOff, heading } from './support/steps';
 
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const ingredient = (page: Page, name: string) =>
   page.getByRole('listitem').filter({ hasText: name });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-/** Leaves the browser its own code but no API, like a phone app with no signal. */
-const cutOff = (page: Page) => page.route('**/api/**', (route) => route.abort());
 
 async function pathOf(stage: Stage, title: string) {
   return `/recipe/${(await stage.catalogue()).recipes.find((recipe) => recipe.title === title)?.id}`;

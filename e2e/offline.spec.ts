@@ -6,18 +6,12 @@ import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { addPlaylist, createPlaylist, itemTitled, playlistNames } from './support/library';
 import type { Stage } from './support/stage';
-import { answerCode, button } from './support/steps';
+import { answerCode, button, cutOff } from './support/steps';
 
 test.use({ viewport: DESKTOP, timezoneId: 'UTC' });
 
 const open = (page: Page, name: string) => page.getByRole('link', { name, exact: true }).click();
 const waiting = (page: Page) => page.getByRole('status').filter({ hasText: 'waiting to sync' });
-
-/** Cuts the browser off from the API alone, as a phone app is: it still has its own code. */
-async function cutOff(page: Page) {
-  await page.context().route('**/api/**', (route) => route.abort());
-  return () => page.context().unrouteAll();
-}
 
 async function openPlaylists(page: Page) {
   await page.goto('/playlists');

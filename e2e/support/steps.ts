@@ -21,3 +21,9 @@ export async function answerCode(page: Page, stage: Pick<Stage, 'inbox'>, email:
     .getByRole('textbox', { name: 'Six-digit code' })
     .fill((await stage.inbox?.codeFor(email)) ?? '');
 }
+
+/** Cuts the browser off from the API alone, as a phone app is: it still has its own code. */
+export async function cutOff(page: Page) {
+  await page.context().route('**/api/**', (route) => route.abort());
+  return () => page.context().unrouteAll();
+}

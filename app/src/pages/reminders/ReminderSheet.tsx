@@ -13,7 +13,7 @@ import { Sheet } from '@components/ui/sheet';
 import { haptics } from '@helper/haptics';
 import { toast } from '@helper/toast';
 import { keepReminder } from '@store/reminders';
-import { deleteReminder } from '@store/writes';
+import { deleteReminder, undoing } from '@store/writes';
 import { DayPicker } from './DayPicker';
 import { KINDS } from './kinds';
 
@@ -45,7 +45,7 @@ export function ReminderSheet({ reminder, isNew, onClose }: ReminderSheetProps) 
   function remove() {
     deleteReminder(reminder.id);
     onClose();
-    toast('Reminder deleted', { action: { label: 'Undo', onPress: () => keepReminder(reminder) } });
+    toast('Reminder deleted', { action: undoing(() => keepReminder(reminder)) });
   }
 
   return (
