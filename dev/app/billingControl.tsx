@@ -8,7 +8,7 @@ import { Chip } from '@components/ui/chip';
 import { Sheet } from '@components/ui/sheet';
 import { Heading, Text } from '@components/ui/text';
 import { toast } from '@helper/toast';
-import { useTrail } from '@navigation/navigate';
+import { useCurrentScreen } from '@navigation/navigate';
 import type { BillingFailure } from '@services/billing';
 import { refreshAccount, useAccount } from '@store/account';
 import { devReceipt, STAGES, type Stage } from '../server/billingReceipt';
@@ -56,7 +56,7 @@ function buyElsewhere({ id }: User) {
 export function BillingControl() {
   const { open, nextFailure } = useDevControl();
   const user = useAccount((state) => state.user);
-  const screen = useTrail(({ names }) => names.at(-1));
+  const screen = useCurrentScreen();
   const { top } = useSafeAreaInsets();
   if (!user) return null;
 

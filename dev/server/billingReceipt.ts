@@ -1,4 +1,4 @@
-import { PLAN_MONTHS, type Plan, type Receipt } from '@fernhour/domain';
+import { DAY_MS, PLAN_MONTHS, type Plan, type Receipt } from '@fernhour/domain';
 
 export const DEV_RECEIPT_PREFIX = 'dev:';
 export const DEV_TRIAL_DAYS = 7;
@@ -18,7 +18,7 @@ export function devReceipt(accountId: string, plan: Plan, stage: Stage): Receipt
     grace: { status: 'grace', days: 6, willRenew: true },
     expired: { status: 'expired', days: -3, willRenew: false },
   }[stage];
-  const expiresAt = Date.now() + days * 86_400_000;
+  const expiresAt = Date.now() + days * DAY_MS;
   return {
     source: 'app_store',
     receipt: DEV_RECEIPT_PREFIX + JSON.stringify({ accountId, plan, expiresAt, ...terms }),

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { buildApp, type AppOptions } from '@fernhour/server/app';
 import { createContext } from '@fernhour/server/context';
-import { takeTurn } from '@fernhour/server/db/connect';
+import { withLock } from '@fernhour/server/db/locks';
 import { migrate } from '@fernhour/server/db/migrate';
 import { closeApp } from '@fernhour/server/http/close';
 import { startWorker } from '@fernhour/server/jobs/worker';
@@ -43,7 +43,7 @@ export async function startDevServer({ env = {}, lanHost, ...sites }: DevServerO
   await ensureDatabase(settings.DATABASE_URL);
   const context = createContext(settings, { verifiers: devVerifiers });
   await migrate(context.db);
-  await takeTurn(context.db, 'samples', async () => {
+  await withLock(context.db, 'samples', async () => {
     await loadSamples(context);
     await ensureTestLogins(context);
   });

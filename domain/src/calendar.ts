@@ -1,7 +1,7 @@
 /** A calendar day with no time zone, as YYYY-MM-DD. Such strings sort in date order. */
 export type LocalDate = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Building a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();

@@ -10,6 +10,7 @@ export * from './day';
 export * from './kitchen';
 export * from './labels';
 export * from './limits';
+export * from './lists';
 export * from './playback';
 export * from './playlists';
 export * from './progress';

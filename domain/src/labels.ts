@@ -40,6 +40,13 @@ export const QUALITY_LABELS: Record<VideoQuality, string> = {
   1080: '1080p',
 };
 
+export const QUALITY_HINTS: Record<VideoQuality, string> = {
+  auto: 'Follows your connection',
+  480: 'Uses the least data',
+  720: 'Sharp on a phone',
+  1080: 'Best on a large screen',
+};
+
 /** "7:05", or "1:07:05" from an hour up. */
 export function formatClock(seconds: number): string {
   const whole = Math.max(0, Math.floor(seconds));
@@ -58,3 +65,6 @@ export function formatLength(seconds: number): string {
 
 export const countOf = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count} ${count === 1 ? noun : plural}`;
+
+export const capitalise = (text: string): string =>
+  text.replace(/^./u, (first) => first.toUpperCase());

@@ -26,16 +26,23 @@ export function streakDays(completedRuns: readonly DayRun[], today: LocalDate): 
 
 export const wholeMinutes = (seconds: number): number => Math.floor(seconds / 60);
 
+/** The day that a session belongs to. */
+export const startDateOf = ({ startedAt, timezone }: SessionCheckpoint): LocalDate =>
+  localDateOf(Date.parse(startedAt), timezone);
+
 /** The session that the server will make of a checkpoint. Until then its `clientId` serves as its id. */
 export const sessionOf = (checkpoint: SessionCheckpoint, item: ContentSummary): Session => ({
   ...checkpoint,
   id: checkpoint.clientId,
   completed: isCompleted(checkpoint.secondsPlayed, item.durationSec),
-  localDate: localDateOf(Date.parse(checkpoint.startedAt), checkpoint.timezone),
+  localDate: startDateOf(checkpoint),
   title: item.title,
   category: CATEGORY_OF[item.type],
   durationSec: item.durationSec,
 });
+
+export const newestFirst = (sessions: Iterable<Session>): Session[] =>
+  [...sessions].sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 
 type Played = Pick<Session, 'localDate' | 'category' | 'secondsPlayed'>;
 

@@ -46,7 +46,6 @@ export const ASSET_KINDS = ['audio', 'loop', 'video', 'cover'] as const;
 export type AssetKind = (typeof ASSET_KINDS)[number];
 
 export const ASSET_STATUSES = ['uploading', 'queued', 'processing', 'ready', 'failed'] as const;
-export type AssetStatus = (typeof ASSET_STATUSES)[number];
 
 export const WORKOUT_STYLES = ['strength', 'pilates', 'booty', 'dumbbell', 'other'] as const;
 export type WorkoutStyle = (typeof WORKOUT_STYLES)[number];

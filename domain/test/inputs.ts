@@ -1,20 +1,8 @@
-import type { ItemInput, RecipeInput } from '../src/editor';
+import { BLANK_ITEM, type ItemInput, type RecipeInput } from '../src/editor';
 
 export const anItemInput = (fields: Partial<ItemInput> = {}): ItemInput => ({
-  type: 'meditation',
+  ...BLANK_ITEM,
   title: 'Quiet Morning',
-  description: '',
-  trainerId: null,
-  style: null,
-  equipment: [],
-  tags: [],
-  durationSec: null,
-  mediaId: null,
-  coverId: null,
-  segments: [],
-  breathPattern: null,
-  free: false,
-  published: false,
   ...fields,
 });
 

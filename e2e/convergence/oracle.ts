@@ -3,7 +3,7 @@ import type { Snapshot } from '@fernhour/domain';
 import type { Operation } from '../../app/src/sync/operations';
 
 /** An account, reduced to what a member would notice. */
-export const essenceOf = (snapshot: Snapshot) => ({
+const essenceOf = (snapshot: Snapshot) => ({
   minutes: snapshot.user.preferredMinutes,
   playlists: new Map(
     snapshot.playlists.map(({ id, name, items }) => [

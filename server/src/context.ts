@@ -16,6 +16,9 @@ export interface Context extends Services {
   log: Logger;
 }
 
+/** What `npm run operator` runs. It prints the text, and exits with 1 unless `ok`. */
+export type Command = (context: Context, args: string[]) => Promise<{ text: string; ok: boolean }>;
+
 export function createContext(settings: Settings, services: Services): Context {
   const log = createLog(settings.LOG_LEVEL);
   return { ...services, settings, log, db: connect(settings.DATABASE_URL, log) };

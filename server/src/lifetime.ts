@@ -1,3 +1,4 @@
+import { codeOf } from './errorCode';
 import { createLog } from './log';
 import { SettingsError } from './settings';
 
@@ -10,7 +11,7 @@ const log = createLog('error');
 export function fail(error: unknown): never {
   if (error instanceof SettingsError) {
     console.error(error.message);
-  } else if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
+  } else if (error instanceof Error && codeOf(error) === 'EADDRINUSE') {
     console.error(`PORT is taken (${error.message}): stop what uses it, or set another.`);
   } else {
     log.error({ err: error }, 'Fernhour has stopped');

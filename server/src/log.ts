@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { codeOf } from './errorCode';
 
 // Libraries quote their input in errors: Drizzle its parameters, SMTP the recipient, stores a URL.
 const PRIVATE: [RegExp, string][] = [
@@ -14,7 +15,7 @@ const scrub = (text: string) =>
 function describe(error: unknown): unknown {
   if (!(error instanceof Error)) return scrub(String(error));
   return {
-    code: 'code' in error ? error.code : undefined,
+    code: codeOf(error),
     stack: scrub(error.stack ?? error.message),
     cause: error.cause === undefined ? undefined : describe(error.cause),
   };

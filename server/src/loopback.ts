@@ -1,3 +1,3 @@
-/** Whether a host name or IP address is this machine's own. */
+/** Takes a host name or an IP address. */
 export const isLoopback = (host: string): boolean =>
   /^(localhost|(::ffff:)?127(\.\d+){3}|\[?::1\]?)$/.test(host);

@@ -1,4 +1,5 @@
-import { grantEditor, listEditors, revokeEditor, type Command } from './accounts/commands';
+import { grantEditor, listEditors, revokeEditor } from './accounts/commands';
+import type { Command } from './context';
 import { fail } from './lifetime';
 import { releaseContext } from './release';
 import { importCommand } from './sheets/command';

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { mediaKindOf } from '@fernhour/domain';
 import { eq } from 'drizzle-orm';
 import type { InjectOptions } from 'fastify';
+import { aRecipeInput } from '../../domain/test/inputs';
 import { users } from '../src/accounts/tables';
 import { issueToken } from '../src/accounts/tokens';
 import { ensureUser } from '../src/accounts/users';
@@ -115,16 +116,7 @@ export async function startTestServer({
     async addRecipe(fields: Partial<typeof recipes.$inferInsert> = {}) {
       const [recipe] = await db
         .insert(recipes)
-        .values({
-          title: 'Overnight Oats',
-          published: true,
-          mealType: 'breakfast',
-          prepMin: 10,
-          servings: 2,
-          ingredients: [{ qty: '1 cup', item: 'rolled oats' }],
-          stepsMd: '1. Stir and chill.',
-          ...fields,
-        })
+        .values({ ...aRecipeInput({ published: true }), ...fields })
         .returning();
       if (!recipe) throw new Error('The recipe was not stored');
       return recipe;

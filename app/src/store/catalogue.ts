@@ -1,4 +1,10 @@
-import type { Catalogue, ContentSummary, RecipeSummary, Trainer } from '@fernhour/domain';
+import {
+  byId,
+  type Catalogue,
+  type ContentSummary,
+  type RecipeSummary,
+  type Trainer,
+} from '@fernhour/domain';
 import { create } from 'zustand';
 import { getCatalogue, type Edition } from '@api/catalogue';
 import { keepUnchanged } from '@helper/json';
@@ -28,8 +34,6 @@ export const useCatalogue = create<CatalogueState>(() => ({
 let refreshing: Promise<void> | null = null;
 
 const isReady = () => useCatalogue.getState().status === 'ready';
-
-const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
 function show(edition: Edition) {
   useCatalogue.setState((old) => {

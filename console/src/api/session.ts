@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 
 /** A session without a token has ended, but its pages stay open so that typed text survives. */
 interface Session {
@@ -14,15 +14,9 @@ function stored(): Session | null {
   return email && token ? { email, token } : null;
 }
 
-let session = stored();
-const listeners = new Set<() => void>();
+export const useSession = create(stored);
 
-function show(next: Session | null) {
-  session = next;
-  for (const listener of listeners) listener();
-}
-
-const ended = () => session && { ...session, token: null };
+const ended = (session: Session | null) => session && { ...session, token: null };
 
 function forget() {
   localStorage.removeItem(TOKEN_KEY);
@@ -30,29 +24,22 @@ function forget() {
 }
 
 // Another tab signed in or out.
-addEventListener('storage', () => show(stored() ?? ended()));
+addEventListener('storage', () => useSession.setState((session) => stored() ?? ended(session)));
 
 export function startSession(email: string, token: string): void {
   localStorage.setItem(EMAIL_KEY, email);
   localStorage.setItem(TOKEN_KEY, token);
-  show({ email, token });
+  useSession.setState({ email, token });
 }
 
 export function expireSession(): void {
   forget();
-  show(ended());
+  useSession.setState(ended);
 }
 
 export function closeSession(): void {
   forget();
-  show(null);
+  useSession.setState(null);
 }
 
-export const sessionToken = () => session?.token ?? null;
-
-function subscribe(listener: () => void) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export const useSession = () => useSyncExternalStore(subscribe, () => session);
+export const sessionToken = () => useSession.getState()?.token ?? null;

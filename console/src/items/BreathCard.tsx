@@ -1,4 +1,10 @@
-import { breathDurationSec, countOf, formatClock, type BreathPattern } from '@fernhour/domain';
+import {
+  breathCycleSec,
+  breathDurationSec,
+  countOf,
+  formatClock,
+  type BreathPattern,
+} from '@fernhour/domain';
 import { changedFields, type ItemInput } from '@fernhour/domain/editor';
 import { breathPatternSchema } from '@fernhour/domain/schemas';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -28,14 +34,14 @@ const LABELS: Record<keyof BreathPattern, string> = {
 /** One breath as a line: up on the inhale, level on the holds. */
 function BreathShape({ pattern }: { pattern: BreathPattern }) {
   const { inhaleSec, hold1Sec, exhaleSec, hold2Sec, cycles } = pattern;
-  const totalSec = breathDurationSec(pattern);
+  const cycleSec = breathCycleSec(pattern);
   const slope = (run: number, rise: number) => `c${run / 2} 0 ${run / 2} ${rise} ${run} ${rise}`;
   const line = `M0 9${slope(inhaleSec, -8)}h${hold1Sec}${slope(exhaleSec, 8)}h${hold2Sec}`;
   return (
     <figure className="rounded-lg bg-page p-4">
       <svg
         aria-hidden
-        viewBox={`0 0 ${totalSec / cycles} 10`}
+        viewBox={`0 0 ${cycleSec} 10`}
         preserveAspectRatio="none"
         className="h-24 w-full overflow-visible">
         <path
@@ -46,8 +52,10 @@ function BreathShape({ pattern }: { pattern: BreathPattern }) {
         />
       </svg>
       <figcaption className="mt-2 flex flex-wrap items-baseline justify-between gap-x-4 text-muted">
-        {countOf(cycles, 'breath')} of {totalSec / cycles} seconds
-        <span className="text-xl font-bold text-ink">{formatClock(totalSec)}</span>
+        {countOf(cycles, 'breath')} of {cycleSec} seconds
+        <span className="text-xl font-bold text-ink">
+          {formatClock(breathDurationSec(pattern))}
+        </span>
       </figcaption>
     </figure>
   );

@@ -1,5 +1,6 @@
 import { mediaKindOf } from '@fernhour/domain';
 import {
+  BLANK_ITEM,
   itemInputSchema,
   mediaState,
   whyNotPublishable,
@@ -20,23 +21,6 @@ import { BreathCard } from './BreathCard';
 import { DetailsCard } from './DetailsCard';
 import { MarkersCard } from './MarkersCard';
 import { RecordingCard } from './RecordingCard';
-
-const BLANK: ItemInput = {
-  type: 'meditation',
-  title: '',
-  description: '',
-  trainerId: null,
-  style: null,
-  equipment: [],
-  tags: [],
-  durationSec: null,
-  mediaId: null,
-  coverId: null,
-  segments: [],
-  breathPattern: null,
-  free: false,
-  published: false,
-};
 
 /** The form remembers fields that the chosen type hides, so trying another type loses nothing. */
 function asShown(item: ItemInput): ItemInput {
@@ -78,5 +62,5 @@ function ItemForm({ record }: { record: Stored<ItemInput> }) {
 }
 
 export function ItemPage() {
-  return <RecordRoute kind="item" blank={BLANK} Form={ItemForm} />;
+  return <RecordRoute kind="item" blank={BLANK_ITEM} Form={ItemForm} />;
 }

@@ -1,6 +1,6 @@
 import { countOf } from '@fernhour/domain';
 import { DATE_ORDERS, readDate, tally, type ImportReport } from '@fernhour/domain/ingest';
-import { format, parseISO } from 'date-fns';
+import { formatDate } from '../dates';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Segmented } from '../ui/Segmented';
@@ -16,7 +16,7 @@ function DateQuestion({ date }: { date: string }) {
   const question = `Which day is ${date}?`;
   const options = DATE_ORDERS.map((value) => ({
     value,
-    label: format(parseISO(readDate(date, value)), 'd MMMM yyyy'),
+    label: formatDate(readDate(date, value), 'd MMMM yyyy'),
   }));
   return (
     <div className="space-y-2">

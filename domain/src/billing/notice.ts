@@ -1,7 +1,8 @@
 import { statusAt } from '../access';
+import { DAY_MS } from '../calendar';
 import type { Entitlement } from '../schemas/account';
 
-const TRIAL_WARNING_MS = 2 * 86_400_000;
+const TRIAL_WARNING_MS = 2 * DAY_MS;
 
 /** What a member should hear about their plan without having to look for it. */
 export function planNoticeOf(

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../calendar';
 import type { EntitlementStatus, Plan } from '../vocabulary';
 
 /** What a store says of one subscription. */
@@ -8,13 +9,12 @@ export interface SubscriptionTerms {
   willRenew: boolean;
 }
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
+const MINUTE_MS = 60_000;
 
-const RECHECK_AHEAD = 5 * MINUTE;
-const RENEWAL_ALLOWANCE = 15 * MINUTE;
+const RECHECK_AHEAD_MS = 5 * MINUTE_MS;
+const RENEWAL_ALLOWANCE_MS = 15 * MINUTE_MS;
 /** A paused subscription, or one whose payment failed, can come back for this long. */
-const RECOVERY_WINDOW = 100 * DAY;
+const RECOVERY_WINDOW_MS = 100 * DAY_MS;
 
 /**
  * When access ends. A store charges for a renewal around the period's end, and may call the
@@ -24,15 +24,15 @@ const RECOVERY_WINDOW = 100 * DAY;
 export function accessEnd({ status, expiresAt, willRenew }: SubscriptionTerms, now: number): Date {
   const end = expiresAt.getTime();
   if (status === 'expired') return new Date(Math.min(end, now));
-  const renewing = willRenew && status !== 'grace' && now < end + DAY;
-  return renewing ? new Date(Math.max(end, now + RENEWAL_ALLOWANCE)) : expiresAt;
+  const renewing = willRenew && status !== 'grace' && now < end + DAY_MS;
+  return renewing ? new Date(Math.max(end, now + RENEWAL_ALLOWANCE_MS)) : expiresAt;
 }
 
 /** When to ask the store again in case a notification goes missing; null once it is long over. */
 export function nextRecheck(expiresAt: Date, now: number): Date | null {
   const left = expiresAt.getTime() - now;
-  if (left > RECHECK_AHEAD) return new Date(now + Math.min(left - RECHECK_AHEAD, DAY));
+  if (left > RECHECK_AHEAD_MS) return new Date(now + Math.min(left - RECHECK_AHEAD_MS, DAY_MS));
   if (left > 0) return expiresAt;
-  if (-left > RECOVERY_WINDOW) return null;
-  return new Date(now + Math.min(Math.max(-left, RECHECK_AHEAD), DAY));
+  if (-left > RECOVERY_WINDOW_MS) return null;
+  return new Date(now + Math.min(Math.max(-left, RECHECK_AHEAD_MS), DAY_MS));
 }

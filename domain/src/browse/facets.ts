@@ -1,4 +1,4 @@
-import { MEAL_LABELS, STYLE_LABELS, TYPE_LABELS } from '../labels';
+import { capitalise, MEAL_LABELS, STYLE_LABELS, TYPE_LABELS } from '../labels';
 import type { ContentSummary, RecipeSummary } from '../schemas/catalogue';
 import {
   CATEGORY_OF,
@@ -54,9 +54,6 @@ const STYLE_CHIPS = WORKOUT_STYLES.map((style): FilterChip<FilteredItem> => ({
   label: STYLE_LABELS[style],
   matches: (item) => item.style === style,
 }));
-
-export const capitalise = (text: string): string =>
-  text.replace(/^./u, (first) => first.toUpperCase());
 
 /** A chip for each of the items' own tags, the most used first. */
 function topics(items: readonly FilteredItem[]): Facet<FilteredItem> {

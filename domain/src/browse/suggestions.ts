@@ -1,5 +1,5 @@
 import { isPlayable } from '../access';
-import { bestFirst } from '../day/variety';
+import { bestFirst } from '../lists';
 import type { ContentSummary } from '../schemas/catalogue';
 import type { ContentType } from '../vocabulary';
 

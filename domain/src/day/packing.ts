@@ -8,9 +8,6 @@ export interface Window {
   most: number;
 }
 
-export const totalSec = (parts: readonly Timed[]): number =>
-  parts.reduce((sum, part) => sum + part.durationSec, 0);
-
 /** What using all of the time is worth, on the scale of the options' scores. */
 const FULLNESS_SCORE = 8;
 

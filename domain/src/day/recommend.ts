@@ -1,8 +1,9 @@
 import { isPlayable } from '../access';
 import type { LocalDate } from '../calendar';
+import { bestFirst } from '../lists';
 import type { ContentSummary, RecipeSummary } from '../schemas/catalogue';
 import { GOALS, type Goal, type MealType } from '../vocabulary';
-import { bestFirst, luckOn, type DayPart } from './variety';
+import { luckOn, type DayPart } from './variety';
 
 const SHELF_SIZE = 8;
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anItem, aSession } from '../../test/builders';
+import { totalSec } from '../lists';
 import { CONTENT_TYPES } from '../vocabulary';
-import { planRoutine, playedLately, swapsFor, totalSec } from './routine';
+import { planRoutine, playedLately, swapsFor } from './routine';
 import { NEEDS, SHAPES } from './routineShapes';
 
 const ask = (fields) => ({

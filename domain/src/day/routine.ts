@@ -1,12 +1,11 @@
 import { isPlayable } from '../access';
 import { shiftDate, type LocalDate } from '../calendar';
+import { bestFirst, totalSec } from '../lists';
 import type { ContentSummary } from '../schemas/catalogue';
 import type { Session } from '../schemas/session';
-import { pickAny, pickOneEach, totalSec, type Window } from './packing';
+import { pickAny, pickOneEach, type Window } from './packing';
 import { SHAPES, type Need } from './routineShapes';
-import { bestFirst, luckOn } from './variety';
-
-export { totalSec };
+import { luckOn } from './variety';
 
 export const ROUTINE_MINUTES = { least: 5, most: 60, step: 5 } as const;
 

@@ -19,9 +19,3 @@ export function luckOn(date: LocalDate): (id: string) => number {
     return (hash >>> 0) / 2 ** 32;
   };
 }
-
-export const bestFirst = <Item>(items: readonly Item[], scoreOf: (item: Item) => number): Item[] =>
-  items
-    .map((item) => ({ item, score: scoreOf(item) }))
-    .sort((a, b) => b.score - a.score)
-    .map(({ item }) => item);

@@ -79,6 +79,23 @@ const itemFieldsSchema = z.object({
 });
 export type ItemInput = z.infer<typeof itemFieldsSchema>;
 
+export const BLANK_ITEM: ItemInput = {
+  type: 'meditation',
+  title: '',
+  description: '',
+  trainerId: null,
+  style: null,
+  equipment: [],
+  tags: [],
+  durationSec: null,
+  mediaId: null,
+  coverId: null,
+  segments: [],
+  breathPattern: null,
+  free: false,
+  published: false,
+};
+
 export const breaksWorkoutRule = ({
   type,
   durationSec,

@@ -1,14 +1,14 @@
 import { guardFormula, tidy } from './cells/text';
 import type { Links, SheetFormat } from './formats/format';
-import type { Stored } from './plan';
+import type { WithId } from './plan';
 import { ID_COLUMN, type Grid } from './table';
 
 export function exportGrid<Fields>(
   { columns, hasIds }: SheetFormat<Fields>,
-  records: Stored<Fields>[],
+  records: WithId<Fields>[],
   links: Links,
 ): Grid {
-  const idColumn = { name: ID_COLUMN, write: ({ id }: Stored<Fields>) => id };
+  const idColumn = { name: ID_COLUMN, write: ({ id }: WithId<Fields>) => id };
   const all = hasIds ? [...columns, idColumn] : columns;
   return [
     all.map(({ name }) => name),

@@ -1,3 +1,4 @@
+import { byId } from '../lists';
 import type { AssetKind } from '../vocabulary';
 import { sizeProblem, sourceKeyOf, UPLOADS, type Asset } from './assets';
 import { CellError, nameKey, quoted } from './cells/text';
@@ -51,7 +52,7 @@ export class FileMatcher {
     private readonly newId: () => string,
   ) {
     const uploaded = assets.filter(({ status }) => status !== 'uploading');
-    this.byId = new Map(assets.map((asset) => [asset.id, asset]));
+    this.byId = byId(assets);
     this.bySource = new Map(assets.map((asset) => [asset.sourceKey, asset]));
     this.inLibrary = indexByName(uploaded);
     this.inFolder = indexByName(folder);

@@ -1,9 +1,10 @@
+import { byId } from '../lists';
 import { excerpt, nameKey, quoted } from './cells/text';
 import type { Remark, RowChange } from './report';
 import { RowReader, type SheetReading } from './row';
 import { ID_COLUMN, type TableRow } from './table';
 
-export type Stored<Fields> = Fields & { id: string };
+export type WithId<Fields> = Fields & { id: string };
 
 export interface Write<Fields> extends RowChange {
   /** Missing for a new record. */
@@ -23,25 +24,25 @@ export interface Plan<Fields> {
 const SHOWN_CHARACTERS = 300;
 
 /** Finds each row's stored record: by its id if the library knows that, or else by its key columns. */
-function recordMatcher<Fields>(stored: Stored<Fields>[], { format, links }: SheetReading<Fields>) {
+function recordMatcher<Fields>(stored: WithId<Fields>[], { format, links }: SheetReading<Fields>) {
   const keyColumns = format.columns.filter(({ isKey }) => isKey);
   const keyNames = keyColumns.map(({ name }) => name);
   const keyOf = (record: Fields) =>
     keyColumns.map(({ write }) => nameKey(write(record, links))).join('\n');
 
-  const byId = new Map(stored.map((record) => [record.id, record]));
-  const byKey = new Map<string, Stored<Fields> | 'several'>();
+  const storedById = byId(stored);
+  const storedByKey = new Map<string, WithId<Fields> | 'several'>();
   for (const record of stored) {
     const key = keyOf(record);
-    byKey.set(key, byKey.has(key) ? 'several' : record);
+    storedByKey.set(key, storedByKey.has(key) ? 'several' : record);
   }
   const firstRows = new Map<string, number>();
 
-  return (reader: RowReader<Fields>): Stored<Fields> | undefined => {
+  return (reader: RowReader<Fields>): WithId<Fields> | undefined => {
     const key = keyOf(reader.read(keyColumns));
     if (reader.errors.length) return undefined;
     const id = format.hasIds && reader.row.cells.get(ID_COLUMN)?.toLowerCase();
-    const match = (id && byId.get(id)) || byKey.get(key);
+    const match = (id && storedById.get(id)) || storedByKey.get(key);
     if (match === 'several') {
       reader.refuse(
         keyNames[0],
@@ -77,7 +78,7 @@ function differences<Fields>(
 
 function planRow<Fields>(
   reader: RowReader<Fields>,
-  before: Stored<Fields> | undefined,
+  before: WithId<Fields> | undefined,
   sheet: SheetReading<Fields>,
 ): Write<Fields> | undefined {
   const draft = reader.read(sheet.format.columns, before);
@@ -104,7 +105,7 @@ function planRow<Fields>(
 /** Works out what a sheet's rows would add and change, and everything that is wrong with them. */
 export function planImport<Fields>(
   rows: TableRow[],
-  stored: Stored<Fields>[],
+  stored: WithId<Fields>[],
   sheet: SheetReading<Fields>,
 ): Plan<Fields> {
   const findRecord = recordMatcher(stored, sheet);

@@ -1,5 +1,5 @@
-import { localDateOf, type LocalDate } from '../calendar';
-import { isCompleted } from '../progress';
+import type { LocalDate } from '../calendar';
+import { isCompleted, newestFirst, startDateOf } from '../progress';
 import type { ContentSummary } from '../schemas/catalogue';
 import type { Session, SessionCheckpoint } from '../schemas/session';
 
@@ -14,10 +14,7 @@ export function continueList(
   contentById: ReadonlyMap<string, ContentSummary>,
 ): Unfinished[] {
   const latest = new Map<string, Session>();
-  const newestFirst = [...sessions].sort(
-    (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
-  );
-  for (const session of newestFirst) {
+  for (const session of newestFirst(sessions)) {
     if (!latest.has(session.contentId)) latest.set(session.contentId, session);
   }
   return [...latest.values()].flatMap((session) => {
@@ -38,7 +35,7 @@ export function carriesOn(
   item: ContentSummary,
   today: LocalDate,
 ): boolean {
-  if (localDateOf(Date.parse(earlier.startedAt), earlier.timezone) === today) return true;
+  if (startDateOf(earlier) === today) return true;
   const completes = (seconds: number) => isCompleted(seconds, item.durationSec);
   const restSec = item.durationSec - earlier.positionSec;
   const needsBoth = !completes(restSec) && !completes(earlier.secondsPlayed);

@@ -41,7 +41,7 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export const bedtimeSchema = z.object({
+const bedtimeSchema = z.object({
   meditationId: idSchema,
   soundId: idSchema,
   timerMin: z.literal(SLEEP_TIMER_MINUTES),

@@ -3,10 +3,3 @@ import type { VideoQuality } from '../vocabulary';
 /** A manual choice held to a limit. Auto stays Auto: its stream leaves out what is over the limit. */
 export const capQuality = (choice: VideoQuality, max: VideoQuality): VideoQuality =>
   choice !== 'auto' && max !== 'auto' && Number(choice) > Number(max) ? max : choice;
-
-export const QUALITY_HINTS: Record<VideoQuality, string> = {
-  auto: 'Follows your connection',
-  480: 'Uses the least data',
-  720: 'Sharp on a phone',
-  1080: 'Best on a large screen',
-};

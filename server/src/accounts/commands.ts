@@ -1,10 +1,8 @@
 import { emailSchema } from '@fernhour/domain/schemas';
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Command, Context } from '../context';
 import { users } from './tables';
 import { ensureUser } from './users';
-
-export type Command = (context: Context, args: string[]) => Promise<{ text: string; ok: boolean }>;
 
 const withAddress =
   (run: (context: Context, email: string) => ReturnType<Command>): Command =>

@@ -19,7 +19,7 @@ await once(relay.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => new Promise((closed) => relay.close(closed)));
 const address = `smtp://127.0.0.1:${relay.server.address().port}`;
 
-test('a relay on this machine needs no trusted certificate', async () => {
+test('a relay on loopback needs no trusted certificate', async () => {
   await codeMailer({ SMTP_URL: address })('ada@fernhour.test', '123456');
   expect(received).toContain('Subject: 123456 is your Fernhour code');
 });

@@ -26,7 +26,7 @@ function explain(cause: unknown): HttpError {
 export function codeMailer(settings: Settings): (to: string, code: string) => Promise<void> {
   const transport = createTransport({
     url: settings.SMTP_URL,
-    // A relay on this machine offers STARTTLS too, but no certificate can vouch for localhost.
+    // A relay on loopback offers STARTTLS too, but no certificate can vouch for localhost.
     ...(isLoopback(new URL(settings.SMTP_URL).hostname) && { ignoreTLS: true }),
     dnsTimeout: STEP_TIMEOUT_MS,
     connectionTimeout: STEP_TIMEOUT_MS,

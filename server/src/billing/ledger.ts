@@ -1,9 +1,10 @@
 import { accessEnd, nextRecheck } from '@fernhour/domain';
 import { idSchema } from '@fernhour/domain/schemas';
-import { and, desc, eq, inArray, isNull, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { Queryable, Transaction } from '../db/connect';
+import { lockName } from '../db/locks';
 import { entitlements, subscriptions } from './tables';
 import type { Reading, SubscriptionKey } from './verifier';
 
@@ -19,9 +20,8 @@ const TERMS = {
  * Writers take turns, since one write can touch two subscriptions and three accounts.
  * A turn lasts a few queries, and never includes a call to a store.
  */
-export async function lockLedger(tx: Transaction): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('fernhour.subscriptions'))`);
-}
+export const lockLedger = (tx: Transaction): Promise<void> =>
+  lockName(tx, 'fernhour.subscriptions');
 
 export async function findSubscription(db: Queryable, { source, storeId }: SubscriptionKey) {
   const [row] = await db

@@ -13,7 +13,7 @@ export interface Reading extends SubscriptionTerms {
   replaces?: string;
 }
 
-export interface StoreNotification {
+interface StoreNotification {
   body: unknown;
   authorization: string | undefined;
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Catalogue } from '@fernhour/domain';
+import { byId, type Catalogue } from '@fernhour/domain';
 import type { Context } from '../context';
 import { oncePerTurn } from '../db/batch';
 import { readTogether } from '../db/connect';
@@ -22,9 +22,6 @@ async function publicDocument(published: Awaited<ReturnType<typeof readPublished
     bodies: { identity, ...(await compress(identity, BROTLI_QUALITY)) },
   };
 }
-
-const byId = <Item extends { id: string }>(items: Item[]) =>
-  new Map(items.map((item) => [item.id, item]));
 
 const readEdition = ({ db, settings }: Context) =>
   readTogether(db, async (tx) => {

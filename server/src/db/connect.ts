@@ -36,15 +36,3 @@ export function connect(connectionString: string, log: Logger): Database {
 /** Runs reads that all see the database at one moment. */
 export const readTogether = <T>(db: Database, read: (tx: Transaction) => Promise<T>): Promise<T> =>
   db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
-
-/** Runs `work` while no other process on this database runs work of the same name. */
-export async function takeTurn(db: Database, name: string, work: () => Promise<void>) {
-  const turn = await db.$client.connect();
-  try {
-    await turn.query('select pg_advisory_lock(hashtext($1))', [`fernhour.${name}`]);
-    await work();
-  } finally {
-    // Closing the connection gives up the lock.
-    turn.release(true);
-  }
-}

@@ -1,11 +1,12 @@
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { MIGRATIONS_DIR } from '../paths';
-import { takeTurn, type Database } from './connect';
+import type { Database } from './connect';
+import { withLock } from './locks';
 
 /** Brings the database up to date. Processes that start together take turns. */
 export const migrate = (db: Database): Promise<void> =>
-  takeTurn(db, 'migrate', async () => {
+  withLock(db, 'migrate', async () => {
     await runMigrations({ pgPool: db.$client });
     await applyMigrations(db, { migrationsFolder: MIGRATIONS_DIR });
   });

@@ -1,7 +1,7 @@
 import type { ChangePage, ChangeQuery } from '@fernhour/domain/editor';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { inBatches } from '../db/batches';
+import { inChunks } from '../db/chunks';
 import type { Queryable } from '../db/connect';
 import { changes } from './tables';
 
@@ -18,8 +18,8 @@ export async function recordChanges(
   author: Author,
   made: NewChange[],
 ): Promise<void> {
-  await inBatches(made, (batch) =>
-    db.insert(changes).values(batch.map((change) => ({ ...change, ...author }))),
+  await inChunks(made, (chunk) =>
+    db.insert(changes).values(chunk.map((change) => ({ ...change, ...author }))),
   );
 }
 

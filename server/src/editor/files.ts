@@ -5,6 +5,7 @@ import type { Transaction } from '../db/connect';
 import { HttpError } from '../http/errors';
 import { coverUrl } from '../media/layout';
 import type { Settings } from '../settings';
+import { UPLOAD_GONE } from '../uploads/problems';
 import { assets, type AssetRow } from '../uploads/tables';
 
 type Upload = Pick<AssetRow, 'id' | 'status' | 'problem'>;
@@ -22,7 +23,7 @@ export const pictured = ({ PUBLIC_URL }: Settings, upload: Upload | null) => ({
 /** Keeps an upload from changing or being swept until the transaction ends. */
 export async function holdFile(tx: Transaction, id: string) {
   const [asset] = await tx.select().from(assets).where(eq(assets.id, id)).for('no key update');
-  if (!asset) throw new HttpError(400, 'invalid', 'That upload is gone. Upload the file again.');
+  if (!asset) throw new HttpError(400, 'invalid', UPLOAD_GONE);
   return asset;
 }
 

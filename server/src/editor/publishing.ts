@@ -1,9 +1,11 @@
+import { byId } from '@fernhour/domain';
 import type { PublishRequest, PublishResult } from '@fernhour/domain/editor';
 import { inArray } from 'drizzle-orm';
 import type { contentItems, recipes } from '../catalogue/tables';
+import { nextVersion } from '../catalogue/versions';
 import type { Context } from '../context';
 import { recordChanges, type Author } from './changes';
-import { nextVersion, type Subject } from './records';
+import type { Subject } from './records';
 
 interface Listed {
   id: string;
@@ -39,13 +41,12 @@ export function setPublished(
       .where(asked)
       .orderBy(table.id)
       .for('no key update');
-    const rows = await subject.list({ db: tx, settings }, asked);
-    const byId = new Map(rows.map((row) => [row.id, row]));
+    const rows = byId(await subject.list({ db: tx, settings }, asked));
 
     const refused: PublishResult['refused'] = [];
     const turning: Listed[] = [];
     for (const id of ids) {
-      const row = byId.get(id);
+      const row = rows.get(id);
       const reason = row ? published && subject.whyNotPublishable?.(row) : 'It has been deleted.';
       if (reason) refused.push({ id, title: row?.title ?? null, reason });
       else if (row && row.published !== published) turning.push(row);

@@ -1,9 +1,10 @@
 import { changedFields, type Stored, type SubjectKind } from '@fernhour/domain/editor';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { ZodType } from 'zod';
-import type { affirmations, contentItems, recipes, trainers } from '../catalogue/tables';
+import { nextVersion, type VersionedTable } from '../catalogue/versions';
 import type { Database, Queryable, Transaction } from '../db/connect';
 import { databaseErrorOf } from '../db/errors';
+import { lockName } from '../db/locks';
 import { HttpError } from '../http/errors';
 import type { Settings } from '../settings';
 import { recordChanges, type Author, type NewChange } from './changes';
@@ -11,7 +12,7 @@ import { recordChanges, type Author, type NewChange } from './changes';
 /** A kind of thing that editors keep. Versions, locks and the record of changes are handled here. */
 export interface Subject<Values extends object = object, Row extends object = object> {
   kind: SubjectKind;
-  table: typeof contentItems | typeof recipes | typeof trainers | typeof affirmations;
+  table: VersionedTable;
   inputSchema: ZodType<Values>;
   rowSchema: ZodType<Row>;
   /** What to say when a save would break the table's unique rule. */
@@ -46,7 +47,7 @@ export async function readRecord(
 
 /** Locks a row that is still at `version`. Version 0 reserves the id of a row to come. */
 async function lockAt(tx: Transaction, { table }: Subject, id: string, version: number) {
-  if (version === 0) await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${id}))`);
+  if (version === 0) await lockName(tx, id);
   const [row] = await tx
     .select({ version: table.version })
     .from(table)
@@ -54,11 +55,6 @@ async function lockAt(tx: Transaction, { table }: Subject, id: string, version: 
     .for('no key update');
   if ((row?.version ?? 0) !== version) throw stale(row ? 'changed' : 'deleted');
 }
-
-export const nextVersion = (table: Subject['table']) => ({
-  version: sql`${table.version} + 1`,
-  updatedAt: sql`now()`,
-});
 
 function describe(before: object | null, after: object): Pick<NewChange, 'action' | 'fields'>[] {
   const isPublished = (values: object | null) =>

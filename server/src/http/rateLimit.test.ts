@@ -23,7 +23,7 @@ test('a member over the limit holds up nobody else, and gets through after Retry
   expect(outcome(await save(busy))).toBe('200');
 });
 
-test('the default ceiling binds what a proxy passes on, and spares this machine', async (t) => {
+test('the default ceiling binds what a proxy passes on, and spares loopback callers', async (t) => {
   const unset = await startTestServer();
   t.onTestFinished(unset.stop);
   const proxied = (path) => unset.call('GET', path, undefined, { 'x-forwarded-for': '192.0.2.1' });

@@ -13,7 +13,7 @@ const NO_HEADERS = {
 /** An outbox sends one request at a time, so it takes round trips under 10 ms to reach this. */
 export const DEFAULT_PER_MINUTE = 6000;
 
-/** A caller on this machine, and not passed on by a proxy, is the operator's script or load test. */
+/** A caller on loopback, and not passed on by a proxy, is the operator's script or load test. */
 const defaultCeiling = ({ ip, headers }: FastifyRequest) =>
   isLoopback(ip) && !headers['x-forwarded-for'] ? Infinity : DEFAULT_PER_MINUTE;
 

@@ -1,3 +1,4 @@
+import { capitalise } from '@fernhour/domain';
 import type { FastifySchemaCompiler } from 'fastify';
 import type * as z from 'zod';
 import { HttpError } from './errors';
@@ -34,8 +35,7 @@ function describe(issue: z.core.$ZodRawIssue): string {
 /** `secondsPlayed` reads "Seconds played". */
 function fieldName(path: PropertyKey[]): string {
   const key = path.findLast((part) => typeof part === 'string') ?? 'request';
-  const words = key.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalise(key.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`));
 }
 
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { affirmations, contentItems, recipes } from '../catalogue/tables';
+import { nextVersion } from '../catalogue/versions';
+import { excluded } from '../db/columns';
 import type { Queryable } from '../db/connect';
 import { keepEarlierPicture } from '../uploads/pictures';
 
@@ -15,7 +15,7 @@ export async function upsertAll<Table extends Edited>(
   const target: Edited = table;
   const given = Object.keys(rows[0] ?? {})
     .filter((key) => key !== 'id' && key !== 'createdAt')
-    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]);
+    .map((key) => [key, excluded(key)]);
   await tx
     .insert(target)
     .values(rows)
@@ -24,8 +24,7 @@ export async function upsertAll<Table extends Edited>(
       set: {
         ...Object.fromEntries(given),
         ...('coverId' in target && keepEarlierPicture(target)),
-        version: sql`${target.version} + 1`,
-        updatedAt: sql`now()`,
+        ...nextVersion(target),
       },
     });
 }

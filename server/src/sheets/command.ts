@@ -12,7 +12,8 @@ import {
   type ImportOptions,
   type ImportReport,
 } from '@fernhour/domain/ingest';
-import type { Context } from '../context';
+import type { Command, Context } from '../context';
+import { codeOf } from '../errorCode';
 import { HttpError } from '../http/errors';
 import { sourcePath } from '../uploads/folders';
 import { finishUpload, offerFile } from '../uploads/intake';
@@ -99,14 +100,9 @@ async function runImport(context: Context, args: string[]): Promise<ImportReport
 const isPlain = (error: unknown): error is Error =>
   error instanceof SheetError ||
   error instanceof HttpError ||
-  (error instanceof Error &&
-    'code' in error &&
-    /^(E[A-Z]+|ERR_PARSE_ARGS_\w+)$/.test(String(error.code)));
+  (error instanceof Error && /^(E[A-Z]+|ERR_PARSE_ARGS_\w+)$/.test(String(codeOf(error))));
 
-export async function importCommand(
-  context: Context,
-  args: string[],
-): Promise<{ text: string; ok: boolean }> {
+export const importCommand: Command = async (context, args) => {
   try {
     const report = await runImport(context, args);
     return { text: reportText(report), ok: report.errors.length === 0 };
@@ -114,4 +110,4 @@ export async function importCommand(
     if (isPlain(error)) return { text: error.message, ok: false };
     throw error;
   }
-}
+};

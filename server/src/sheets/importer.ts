@@ -10,7 +10,7 @@ import {
 } from '@fernhour/domain/ingest';
 import { sql } from 'drizzle-orm';
 import { trainers } from '../catalogue/tables';
-import { inBatches } from '../db/batches';
+import { inChunks } from '../db/chunks';
 import type { Queryable } from '../db/connect';
 import { recordChanges, type Author } from '../editor/changes';
 import { openSheet, type OpenSheet } from './open';
@@ -24,7 +24,7 @@ async function store<Fields>(
   author: Author,
 ): Promise<void> {
   const { added } = links.trainers;
-  await inBatches(added, (batch) => tx.insert(trainers).values(batch));
+  await inChunks(added, (chunk) => tx.insert(trainers).values(chunk));
   await recordChanges(
     tx,
     author,
@@ -44,7 +44,7 @@ async function store<Fields>(
     id,
     createdAt: new Date(now - at),
   }));
-  await inBatches(records, (batch) => shelf.save(tx, batch));
+  await inChunks(records, (chunk) => shelf.save(tx, chunk));
   await recordChanges(
     tx,
     author,

@@ -11,7 +11,7 @@ import {
   type SheetFormat,
   type SheetItem,
   type SheetKind,
-  type Stored,
+  type WithId,
 } from '@fernhour/domain/ingest';
 import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -26,9 +26,9 @@ export interface Shelf<Fields> {
   format: SheetFormat<Fields>;
   subject: SubjectKind;
   table: PgTable;
-  load: (db: Queryable) => Promise<Stored<Fields>[]>;
-  /** Stores one batch, adding or replacing by id. */
-  save: (tx: Queryable, records: Stored<Fields>[]) => Promise<void>;
+  load: (db: Queryable) => Promise<WithId<Fields>[]>;
+  /** Stores one chunk, adding or replacing by id. */
+  save: (tx: Queryable, records: WithId<Fields>[]) => Promise<void>;
 }
 
 const { contentId, ...patternColumns } = getTableColumns(breathPatterns);

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { contentItems } from '../catalogue/tables';
 import type { Database, Queryable } from '../db/connect';
 import { HttpError } from '../http/errors';
+import { UPLOAD_GONE } from './problems';
 import { assets, type AssetRow } from './tables';
 
 interface Holder {
@@ -36,7 +37,7 @@ export async function attachMedia(
     .set({ unusedSince: null })
     .where(eq(assets.id, assetId))
     .returning();
-  if (!asset) throw new HttpError(400, 'invalid', 'That upload is gone. Upload the file again.');
+  if (!asset) throw new HttpError(400, 'invalid', UPLOAD_GONE);
   const wrongKind = mediaMisfit(item.type, { kind: asset.kind, durationSec: null });
   if (wrongKind) throw new HttpError(400, 'invalid', wrongKind);
   return mediaColumns(item, asset);

@@ -6,26 +6,26 @@ import { eraseAsset, rescueAssets, sweepAssets } from './upkeep';
 declare global {
   namespace GraphileWorker {
     interface Tasks {
-      processAsset: Pick<AssetRow, 'id'>;
-      eraseAsset: Pick<AssetRow, 'id' | 'kind'>;
-      rescueAssets: unknown;
-      sweepAssets: unknown;
+      process_asset: Pick<AssetRow, 'id'>;
+      erase_asset: Pick<AssetRow, 'id' | 'kind'>;
+      rescue_assets: unknown;
+      sweep_assets: unknown;
     }
   }
 }
 
 export const uploadJobs: Jobs = (context) => ({
-  tasks: { processAsset: ({ id }, { abortSignal }) => processAsset(context, id, abortSignal) },
+  tasks: { process_asset: ({ id }, { abortSignal }) => processAsset(context, id, abortSignal) },
 });
 
 export const uploadUpkeep: Jobs = (context) => ({
   tasks: {
-    rescueAssets: () => rescueAssets(context),
-    sweepAssets: () => sweepAssets(context.db),
-    eraseAsset: (asset) => eraseAsset(context.settings.MEDIA_DIR, asset),
+    rescue_assets: () => rescueAssets(context),
+    sweep_assets: () => sweepAssets(context.db),
+    erase_asset: (asset) => eraseAsset(context.settings.MEDIA_DIR, asset),
   },
   cron: [
-    { task: 'rescueAssets', match: '* * * * *', options: { maxAttempts: 1 } },
-    { task: 'sweepAssets', match: '17 * * * *', options: { maxAttempts: 1 } },
+    { task: 'rescue_assets', match: '* * * * *', options: { maxAttempts: 1 } },
+    { task: 'sweep_assets', match: '17 * * * *', options: { maxAttempts: 1 } },
   ],
 });

@@ -1,6 +1,6 @@
 import { and, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import { contentItems, recipes, trainers } from '../catalogue/tables';
+import { excluded } from '../db/columns';
 import type { Queryable } from '../db/connect';
 import { assets } from './tables';
 
@@ -20,7 +20,7 @@ const isReady = (id: SQLWrapper) =>
 /** For an upsert's `set`: what members see now stays until the picture that replaces it is ready. */
 export function keepEarlierPicture(table: Pictured) {
   const old = chosenIn(table);
-  const next = sql`excluded.${sql.identifier(toSnakeCase(old.name))}`;
+  const next = excluded(old.name);
   return {
     earlierPictureId: sql`case
       when ${next} is null or ${isReady(next)} then null

@@ -18,3 +18,5 @@ export function unreadable(kind: AssetKind, cause?: unknown): BadFile {
     { cause },
   );
 }
+
+export const UPLOAD_GONE = 'That upload is gone. Upload the file again.';

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { DISK_FULL } from '@fernhour/domain/ingest';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
+import { codeOf } from '../errorCode';
 import { assetDir } from '../media/layout';
 import { swapInReadyMedia } from './attach';
 import { convertAudio } from './convert/audio';
@@ -25,7 +26,7 @@ const HEARTBEAT_MS = 2000;
 
 function explain(error: unknown): string {
   if (error instanceof BadFile || error instanceof ServerTrouble) return error.message;
-  if (error instanceof Error && 'code' in error && error.code === 'ENOSPC') return DISK_FULL;
+  if (codeOf(error) === 'ENOSPC') return DISK_FULL;
   return 'The server could not process this file. Retry, and if it fails again, its log says why.';
 }
 

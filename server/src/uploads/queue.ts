@@ -20,7 +20,7 @@ export function queueAssets(
       .where(which)
       .returning();
     for (const { id, kind } of queued) {
-      await enqueue(tx, 'processAsset', { id }, { key: id, priority: PRIORITY[kind] });
+      await enqueue(tx, 'process_asset', { id }, { key: id, priority: PRIORITY[kind] });
     }
     return queued;
   });

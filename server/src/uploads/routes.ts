@@ -5,6 +5,7 @@ import { idParams, type Routes } from '../http/routes';
 import { coverUrl } from '../media/layout';
 import { signMedia } from '../media/signing';
 import { offerFile, retryAsset } from './intake';
+import { UPLOAD_GONE } from './problems';
 import { assets, type AssetRow } from './tables';
 import { tusRoutes } from './tus';
 
@@ -26,8 +27,7 @@ export const uploadRoutes: Routes = async (api) => {
 
   async function find(id: string): Promise<AssetRow> {
     const [asset] = await db.select().from(assets).where(eq(assets.id, id));
-    if (!asset)
-      throw new HttpError(404, 'not_found', 'That upload is gone. Upload the file again.');
+    if (!asset) throw new HttpError(404, 'not_found', UPLOAD_GONE);
     return asset;
   }
 

@@ -57,7 +57,7 @@ test('a killed worker’s job is done again by another', async () => {
   await once(doomed, 'exit');
 
   await silence(id);
-  await enqueue(db, 'rescueAssets', {});
+  await enqueue(db, 'rescue_assets', {});
   await Promise.all([runWorker(), runWorker()]);
   await eventually(statusOf(id)).toBe('ready');
   await eventually(() => editor.filesOf(id)).toEqual(['streams/ID/audio.m4a']);

@@ -68,7 +68,7 @@ export async function sweepAssets(db: Database): Promise<void> {
       .where(and(not(isUsed), lt(unusedSince, sql`now() - ${KEEP_UNUSED}`)))
       .returning({ id: assets.id, kind: assets.kind });
     // Files go only once their row has gone for good.
-    for (const asset of deleted) await enqueue(tx, 'eraseAsset', asset);
+    for (const asset of deleted) await enqueue(tx, 'erase_asset', asset);
   });
 }
 

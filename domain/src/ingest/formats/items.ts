@@ -1,4 +1,4 @@
-import { itemInputSchema, type ItemInput } from '../../editor/inputs';
+import { BLANK_ITEM, itemInputSchema, type ItemInput } from '../../editor/inputs';
 import { formatClock, STYLE_LABELS, TYPE_LABELS } from '../../labels';
 import { CONTENT_TYPES, WORKOUT_STYLES } from '../../vocabulary';
 import { assetKindOf, isPlayableAs, mediaMisfit } from '../assets';
@@ -140,23 +140,7 @@ function checkItem(draft: SheetItem, { files }: Links): Checked<SheetItem> {
 export const ITEM_SHEET: SheetFormat<SheetItem> = {
   columns: COLUMNS,
   hasIds: true,
-  blank: {
-    title: '',
-    type: 'meditation',
-    description: '',
-    durationSec: null,
-    trainerId: null,
-    style: null,
-    equipment: [],
-    tags: [],
-    free: false,
-    published: false,
-    mediaId: null,
-    playingId: null,
-    coverId: null,
-    segments: [],
-    breathPattern: null,
-  },
+  blank: { ...BLANK_ITEM, playingId: null },
   titleOf: ({ title }) => title,
   check: checkItem,
 };
