@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import manifest from './package.json';
+import manifest from './package.json' with { type: 'json' };
 
 /** Writes main.js and operator.js. Libraries stay in node_modules, so `outdir` must be in a workspace. */
 export async function bundle(outdir: string): Promise<void> {

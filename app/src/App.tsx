@@ -3,18 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '@components/ui/toast';
-import { firstScreenDrawn } from '@helper/firstScreen';
 import { Navigation } from '@navigation/Navigation';
 import type { Services } from '@services/index';
 import { launch } from './launch';
 
 export function App({ services, children }: { services: Services; children?: ReactNode }) {
   const [ready, setReady] = useState(false);
-  const [drawn, setDrawn] = useState(false);
 
   useEffect(() => {
     void launch(services).then(() => setReady(true));
-    void firstScreenDrawn.then(() => setDrawn(true));
   }, [services]);
 
   return (
@@ -22,7 +19,7 @@ export function App({ services, children }: { services: Services; children?: Rea
       <StatusBar style="auto" />
       {ready && <Navigation />}
       {children}
-      {drawn && <Toasts />}
+      <Toasts />
     </SafeAreaProvider>
   );
 }

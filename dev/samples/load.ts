@@ -32,15 +32,13 @@ export async function loadSamples({ db, settings }: Context): Promise<void> {
     // The importer finds these ready-made assets by name, as it would earlier uploads.
     const added = await tx.insert(assets).values(files).onConflictDoNothing().returning();
     if (added.length < files.length) return;
-    await tx
-      .insert(trainers)
-      .values(
-        readSheets().trainers.map(({ name, bio, photo }) => ({
-          name,
-          bio,
-          photoId: files.find(({ fileName }) => fileName === photo)?.id,
-        })),
-      );
+    await tx.insert(trainers).values(
+      readSheets().trainers.map(({ name, bio, photo }) => ({
+        name,
+        bio,
+        photoId: files.find(({ fileName }) => fileName === photo)?.id,
+      })),
+    );
     for (const kind of SHEET_KINDS) await importAndPublish(tx, kind);
   });
 }
