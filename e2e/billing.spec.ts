@@ -12,11 +12,21 @@ async function steerStore(page, choice) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** The list opens on its free sessions, and mounts only the cards near the screen. */
+const scrollTo = (page, card) =>
+  expect(async () => {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 300);
+    await expect(card).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
 /** Returns the title of the paid meditation that it opened. */
 async function openPaidMeditation(page) {
   await page.goto('/meditate');
+  await expect(page.getByText(/^\d+ sessions$/)).toBeVisible();
+  await scrollTo(page, locks(page).first());
   const [title] = (await locks(page).first().getAttribute('aria-label')).split(',');
-  await locks(page).first().click();
+  await locks(page).filter({ hasText: title }).first().click();
   return title;
 }
 
@@ -58,7 +68,7 @@ test('Acceptance check 2: buying monthly starts the trial, and the locks go', as
 
   await openFromMenu(page, 'Meditate');
   await expect(heading(page, 'Meditate')).toBeVisible();
-  await expect(page.getByRole('button', { name: title }).first()).toBeVisible();
+  await scrollTo(page, page.getByRole('button', { name: title }).first());
   await expect(locks(page)).toHaveCount(0);
 });
 

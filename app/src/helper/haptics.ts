@@ -1,10 +1,14 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 const { Light, Medium, Heavy, Soft, Rigid } = Haptics.ImpactFeedbackStyle;
 
-// A phone without a haptic motor rejects the call, which is nothing to report.
-const quietly = (feedback: () => Promise<void>) => (): void =>
-  void feedback().catch(() => undefined);
+const quietly = (feedback: () => Promise<void>) => (): void => {
+  // A browser refuses to vibrate before the first tap, and logs an error.
+  if (Platform.OS === 'web' && !navigator.userActivation?.hasBeenActive) return;
+  // A phone without a haptic motor rejects the call, which is nothing to report.
+  feedback().catch(() => undefined);
+};
 
 export const haptics = {
   /** Ticks and likes. */
