@@ -1,11 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { SCENE_COLORS } from '@constants/tokens';
 import { frondPath } from '@helper/fern';
+import { useSvgId } from '@hooks/useSvgId';
 
 const { golden, day, night } = SCENE_COLORS;
+
+export const MIDNIGHT = 0;
 
 export function sceneAt(hour: number) {
   if (hour < 5 || hour >= 21) return night;
@@ -48,7 +51,7 @@ export const Landscape = memo(function Landscape({
 }) {
   const scene = sceneAt(hour);
   const { sky, orb, ridges, fern } = scene;
-  const id = useId().replace(/\W/g, '');
+  const id = useSvgId();
   const fernSize = landHeight * 0.8;
   const orbAt = { cx: 668, cy: scene === golden ? 118 : 92 };
   return (

@@ -14,8 +14,8 @@ function contrast(...colors) {
 }
 
 const TEXT_ON = {
-  page: ['ink', 'muted', 'accentInk', 'success', 'warning', 'danger'],
-  card: ['ink', 'muted', 'accentInk', 'success', 'warning', 'danger'],
+  page: ['ink', 'muted', 'accentInk', 'warning', 'danger'],
+  card: ['ink', 'muted', 'accentInk', 'warning', 'danger'],
   raised: ['ink', 'muted', 'accentInk'],
   accentTint: ['ink', 'muted', 'accentInk'],
   warningTint: ['ink', 'warning'],

@@ -29,3 +29,8 @@ export function sharedTimer(nextDelayMs: () => number) {
   onForeground(fire);
   return { subscribe, fire };
 }
+
+const MINUTE_MS = 60_000;
+
+/** Fires on the minute, which catches midnight, a change of clocks and travel alike. */
+export const eachMinute = sharedTimer(() => MINUTE_MS - (Date.now() % MINUTE_MS));

@@ -1,8 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { sharedTimer } from '@helper/sharedTimer';
-
-const minutes = sharedTimer(() => 60_000);
+import { eachMinute } from '@helper/sharedTimer';
 
 /** The hour on the device's clock, from 0 to 23. */
 export const useHour = (): number =>
-  useSyncExternalStore(minutes.subscribe, () => new Date().getHours());
+  useSyncExternalStore(eachMinute.subscribe, () => new Date().getHours());

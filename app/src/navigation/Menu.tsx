@@ -8,7 +8,7 @@ import { Icon } from '@components/ui/icon';
 import { Pressable } from '@components/ui/pressable';
 import { Text } from '@components/ui/text';
 import { useSubscribed } from '@hooks/useSubscribed';
-import { useAccount } from '@store/account';
+import { useIsMember } from '@store/account';
 import { activeEntry, MENU_ENTRIES, type MenuEntry } from './menuEntries';
 import { afterClosingMenu, go, openSection, useTrail } from './navigate';
 import { ROUTES } from './routes';
@@ -40,7 +40,7 @@ const leaveFor = (name: 'SignUp' | 'SignIn' | 'Paywall') => afterClosingMenu(() 
 
 export function Menu() {
   const { top, bottom } = useSafeAreaInsets();
-  const member = useAccount((state) => state.status === 'member');
+  const member = useIsMember();
   const subscribed = useSubscribed();
   const section = useTrail(({ names }) => activeEntry(names));
   return (

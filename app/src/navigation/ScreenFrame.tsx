@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { CrashBoundary } from '@components/CrashBoundary';
 import { FullScreenContext } from '@hooks/useScreenInsets';
-import { useAccount } from '@store/account';
+import { useIsMember } from '@store/account';
 import { Invitation } from './Invitation';
 import { ROUTES, type RouteName } from './routes';
 import { useTabTitle } from './useTabTitle';
@@ -20,7 +20,7 @@ export function ScreenFrame({
   children: ReactNode;
 }) {
   const { fullScreen = false, invitation } = ROUTES[route.name];
-  const member = useAccount((state) => state.status === 'member');
+  const member = useIsMember();
   const kept = useNavigationState(({ routes }) => {
     const position = routes.findIndex(({ key }) => key === route.key);
     return position < 0 || routes.length - position <= KEPT_SCREENS;

@@ -1,6 +1,6 @@
 import type { FunctionComponent } from 'react';
-import HomeScreen from '@pages/home/HomeScreen';
-import WelcomeScreen from '@pages/welcome/WelcomeScreen';
+import { HomeScreen } from '@pages/home/HomeScreen';
+import { WelcomeScreen } from '@pages/welcome/WelcomeScreen';
 import { everyday, kitchen } from './chunks';
 import { lazyScreen } from './lazyScreen';
 import type { RouteName, ScreenProps } from './routes';

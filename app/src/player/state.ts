@@ -1,9 +1,10 @@
-import type {
-  ContentItem,
-  ContentSummary,
-  SessionCheckpoint,
-  SleepTimerMinutes,
-  VideoQuality,
+import {
+  loopsAt,
+  type ContentItem,
+  type ContentSummary,
+  type SessionCheckpoint,
+  type SleepTimerMinutes,
+  type VideoQuality,
 } from '@fernhour/domain';
 import { create } from 'zustand';
 
@@ -62,3 +63,7 @@ export const CLOSED: PlayerState = {
 
 /** For reading. Changes go through controls.ts. */
 export const usePlayer = create(() => CLOSED);
+
+export const useHasNext = (): boolean => usePlayer(({ queue, index }) => index < queue.length - 1);
+
+export const useLoops = (): boolean => usePlayer(({ queue, index }) => loopsAt(queue, index));

@@ -30,6 +30,8 @@ export const useAccount = create<AccountState>(() => ({
   signOuts: 0,
 }));
 
+export const useIsMember = (): boolean => useAccount(({ status }) => status === 'member');
+
 let token: string | null = null;
 const farewells = new Set<() => unknown>();
 /** Accounts come and go strictly one after another. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { nextId } from '../../test/builders';
-import { readIngredient, shoppingLines } from './shopping';
+import { readTypedEntry, shoppingLines } from './shopping';
 
 const entry = (qty, item = 'flour', checked = false) => ({
   id: nextId(),
@@ -83,5 +83,5 @@ test.each([
   ['12', '', '12'],
   ['can opener', '', 'can opener'],
 ])('typing %j adds %j of %j', (typed, qty, item) => {
-  expect(readIngredient(typed)).toEqual({ qty, item });
+  expect(readTypedEntry(typed)).toEqual({ qty, item });
 });

@@ -66,7 +66,7 @@ export function shoppingLines(entries: readonly ShoppingEntry[]): ShoppingLine[]
 }
 
 /** Splits what a member types: "500 g flour", "2 lemons" or just "washing-up liquid". */
-export function readIngredient(typed: string): Ingredient {
+export function readTypedEntry(typed: string): Ingredient {
   const text = typed.trim();
   const amount = new RegExp(`^${AMOUNT}`).exec(text)?.[0] ?? '';
   const word = /^\s*\p{L}+(?=\s)/u.exec(text.slice(amount.length))?.[0] ?? '';

@@ -1,5 +1,5 @@
 import type { ContentSummary, ContentType, SleepTimerMinutes } from '@fernhour/domain';
-import { usePlay } from '@hooks/usePlay';
+import { play } from '@navigation/play';
 import { useAccount } from '@store/account';
 import { useCatalogue } from '@store/catalogue';
 
@@ -13,7 +13,6 @@ export interface BedtimePlan {
 export function useBedtime() {
   const saved = useAccount(({ user }) => user?.bedtime);
   const contentById = useCatalogue((catalogue) => catalogue.contentById);
-  const play = usePlay();
 
   function find(id: string | undefined, type: ContentType) {
     const item = contentById.get(id ?? '');

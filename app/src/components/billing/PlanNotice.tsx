@@ -1,13 +1,11 @@
 import { planNoticeOf } from '@fernhour/domain';
 import { useSyncExternalStore } from 'react';
-import { sharedTimer } from '@helper/sharedTimer';
+import { eachMinute } from '@helper/sharedTimer';
 import { openPaywall } from '@navigation/gates';
 import { useAccount } from '@store/account';
 import { manageSubscription } from '@store/billing';
 import { Banner } from '../Banner';
 import { endDateOf } from './wording';
-
-const eachMinute = sharedTimer(() => 60_000);
 
 /** Speaks up in a trial's last two days, during grace and after a lapse. Otherwise draws nothing. */
 export function PlanNotice() {

@@ -7,9 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_FROM } from '@constants/layout';
 import { FIXED_COLORS } from '@constants/tokens';
 import { usePlayer } from '@player/state';
-import { Landscape } from '../Landscape';
-
-const MIDNIGHT = 0;
+import { Landscape, MIDNIGHT } from '../Landscape';
 
 /** The player's ground, from one opacity at its top to another at its bottom. It fills its parent. */
 export function Dusk({ from, to, style }: { from: number; to: number; style?: ViewStyle }) {

@@ -1,8 +1,8 @@
 import { formatClock, loopsAt, type ContentSummary } from '@fernhour/domain';
 import { View } from 'react-native';
-import { returnToPlayer } from '@hooks/usePlay';
 import { useProgress } from '@hooks/useProgress';
 import { go } from '@navigation/navigate';
+import { returnToPlayer } from '@navigation/play';
 import { closePlayer, needsScreen } from '@player/controls';
 import { usePlayer, type PlayerState } from '@player/state';
 import { Cover } from '../Cover';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSubscribed } from '@hooks/useSubscribed';
 import { openPaywall } from '@navigation/gates';
 import { nextItem, resume } from '@player/controls';
-import { usePlayer, type Problem } from '@player/state';
+import { useHasNext, usePlayer, type Problem } from '@player/state';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -11,7 +11,7 @@ import { PROBLEMS } from './wording';
 /** Takes the place of a player's controls while it cannot play. */
 export function ProblemView({ problem }: { problem: Problem }) {
   const item = usePlayer((state) => state.item);
-  const hasNext = usePlayer(({ queue, index }) => index < queue.length - 1);
+  const hasNext = useHasNext();
   const needsPlan = !useSubscribed() && problem === 'locked';
   const { icon, title, message } = PROBLEMS[problem];
   return (

@@ -1,9 +1,9 @@
-import { loopsAt, SKIP_SEC } from '@fernhour/domain';
+import { SKIP_SEC } from '@fernhour/domain';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { FIXED_COLORS } from '@constants/tokens';
 import { nextItem, previousItem, seekBy } from '@player/controls';
-import { usePlayer } from '@player/state';
+import { useHasNext, useLoops, usePlayer } from '@player/state';
 import { IconButton } from '../ui/button';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
@@ -42,8 +42,8 @@ export function SkipButton({ way }: { way: keyof typeof ARROWS }) {
 /** Play and pause, between the 15-second skips and, in a queue, the steps to its other items. */
 export function Transport() {
   const length = usePlayer(({ queue }) => queue.length);
-  const index = usePlayer((state) => state.index);
-  const loops = usePlayer((state) => loopsAt(state.queue, state.index));
+  const hasNext = useHasNext();
+  const loops = useLoops();
   const dim = usePlayer((state) => state.bedtime);
   return (
     <View className="w-full max-w-sm flex-row items-center justify-evenly self-center">
@@ -63,7 +63,7 @@ export function Transport() {
           icon="play-skip-forward"
           label="Next"
           variant="nightPlain"
-          disabled={index === length - 1}
+          disabled={!hasNext}
           onPress={nextItem}
         />
       )}

@@ -1,4 +1,4 @@
-// Markdown and the quantity parser.
+// Markdown.
 export { CookScreen } from '@pages/recipe/CookScreen';
 export { RecipeScreen } from '@pages/recipe/RecipeScreen';
 export { ShoppingListScreen } from '@pages/shopping/ShoppingListScreen';

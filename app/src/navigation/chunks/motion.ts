@@ -1,3 +1,3 @@
 // Reanimated and Gesture Handler.
-export { default as BreathView } from '@pages/player/breath/BreathView';
+export { BreathView } from '@pages/player/breath/BreathView';
 export { EntryList } from '@pages/playlists/EntryList';

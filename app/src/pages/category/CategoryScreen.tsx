@@ -19,7 +19,7 @@ const SECTIONS = {
   Move: { category: 'move', what: 'workouts', icon: 'barbell-outline' },
 } as const;
 
-export default function CategoryScreen({ route, navigation }: ScreenProps<keyof typeof SECTIONS>) {
+export function CategoryScreen({ route, navigation }: ScreenProps<keyof typeof SECTIONS>) {
   const { category, what, icon } = SECTIONS[route.name];
   const content = useCatalogue((state) => state.content);
   const list = useMemo(() => categoryList(category, content), [category, content]);

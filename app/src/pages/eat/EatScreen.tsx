@@ -17,7 +17,7 @@ const SHOPPING = {
   onPress: () => go('ShoppingList'),
 } as const;
 
-export default function EatScreen({ route, navigation }: ScreenProps<'Eat'>) {
+export function EatScreen({ route, navigation }: ScreenProps<'Eat'>) {
   const recipes = useCatalogue((state) => state.recipes);
   const filters = useFilters(
     { items: recipes, facets: RECIPE_FACETS },

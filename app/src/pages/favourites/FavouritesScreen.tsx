@@ -88,7 +88,7 @@ function Favourites() {
   );
 }
 
-export default function FavouritesScreen() {
+export function FavouritesScreen() {
   return (
     <Screen title="Favourites" leading="menu">
       <WhenLoaded what="your favourites">

@@ -8,14 +8,13 @@ import { Icon } from '@components/ui/icon';
 import { Pressable } from '@components/ui/pressable';
 import { ProgressBar } from '@components/ui/progress';
 import { Text } from '@components/ui/text';
-import { usePlay } from '@hooks/usePlay';
+import { play } from '@navigation/play';
 import { useCatalogue } from '@store/catalogue';
 import { useLibrary } from '@store/library';
 
 const SHOWN = 6;
 
 function UnfinishedCard({ item, session }: Unfinished) {
-  const play = usePlay();
   const { locked } = useListing(item);
   const left = `${formatLength(item.durationSec - session.positionSec)} left`;
   return (

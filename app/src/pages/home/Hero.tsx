@@ -12,7 +12,7 @@ import { useTightFit } from '@hooks/useTightFit';
 import { useToday } from '@hooks/useToday';
 import { useWide } from '@hooks/useWide';
 import { openMenu, openSection } from '@navigation/navigate';
-import { useAccount } from '@store/account';
+import { useIsMember } from '@store/account';
 import { useCatalogue } from '@store/catalogue';
 
 function Streak() {
@@ -66,7 +66,7 @@ export function Hero({ hour }: { hour: number }) {
   const { narrow } = useTightFit();
   const { top } = useSafeAreaInsets();
   const today = useToday();
-  const member = useAccount((state) => state.status === 'member');
+  const member = useIsMember();
   return (
     <View
       className={`overflow-hidden ${wide ? 'rounded-2xl px-7 pb-36' : 'rounded-b-2xl px-4 pb-30'}`}

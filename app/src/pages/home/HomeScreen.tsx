@@ -10,7 +10,7 @@ import { useWide } from '@hooks/useWide';
 import { Hero } from './Hero';
 import { Suggestions } from './Suggestions';
 
-export default function HomeScreen() {
+export function HomeScreen() {
   const wide = useWide();
   const hour = useHour();
   const { top } = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import { Section } from '@components/Section';
 import { IconButton } from '@components/ui/button';
 import { useSubscribed } from '@hooks/useSubscribed';
 import { openListed } from '@navigation/gates';
-import { useAccount } from '@store/account';
+import { useIsMember } from '@store/account';
 import { useCatalogue } from '@store/catalogue';
 import { forgetWanted, useWanted } from '@store/wanted';
 
@@ -14,7 +14,7 @@ export function Wanted() {
   const item = useCatalogue(({ contentById, recipeById }) =>
     id ? (contentById.get(id) ?? recipeById.get(id)) : undefined,
   );
-  const member = useAccount((state) => state.status === 'member');
+  const member = useIsMember();
   const subscribed = useSubscribed();
   if (!item || !member || !isPlayable(item, subscribed)) return null;
 

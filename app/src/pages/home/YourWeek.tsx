@@ -6,7 +6,7 @@ import { Card } from '@components/ui/card';
 import { Heading, Text } from '@components/ui/text';
 import { useProgress } from '@hooks/useProgress';
 import { go, openSection } from '@navigation/navigate';
-import { useAccount } from '@store/account';
+import { useIsMember } from '@store/account';
 import { useLibrary } from '@store/library';
 
 function SoFar() {
@@ -57,7 +57,7 @@ function Join() {
 
 /** A member's week at a glance. A visitor is invited to start one. */
 export function YourWeek({ className = '' }: { className?: string }) {
-  const member = useAccount((state) => state.status === 'member');
+  const member = useIsMember();
   return (
     <Card className={`justify-between gap-3 ${className}`}>{member ? <SoFar /> : <Join />}</Card>
   );

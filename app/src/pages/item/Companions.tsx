@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { useTwoColumns } from '@components/catalogue/useColumns';
 import { ItemRow } from '@components/catalogue/ItemRow';
 import { Section } from '@components/Section';
-import { usePlay } from '@hooks/usePlay';
 import { useSubscribed } from '@hooks/useSubscribed';
+import { play } from '@navigation/play';
 import { useCatalogue } from '@store/catalogue';
 
 /** A workout's warm-up and cool-down. */
 export function Companions({ item }: { item: ContentSummary }) {
-  const play = usePlay();
   const content = useCatalogue((state) => state.content);
   const subscribed = useSubscribed();
   const twoColumns = useTwoColumns();

@@ -6,13 +6,12 @@ import { FavoriteButton } from '@components/library/FavoriteButton';
 import { Button } from '@components/ui/button';
 import { ProgressBar } from '@components/ui/progress';
 import { Text } from '@components/ui/text';
-import { usePlay } from '@hooks/usePlay';
+import { play } from '@navigation/play';
 import { usePlayer } from '@player/state';
 import { expectPlay } from '@player/upNext';
 import { useLibrary } from '@store/library';
 
 export function ItemActions({ item }: { item: ContentSummary }) {
-  const play = usePlay();
   const { locked } = useListing(item);
   const sessions = useLibrary((state) => state.sessions);
   const inPlayer = usePlayer((state) => state.item?.id === item.id);

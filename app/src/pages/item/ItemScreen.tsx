@@ -36,7 +36,7 @@ function Summary({ item }: { item: ContentSummary }) {
   );
 }
 
-export default function ItemScreen({ route }: ScreenProps<'Item'>) {
+export function ItemScreen({ route }: ScreenProps<'Item'>) {
   const item = useCatalogue(({ contentById }) => contentById.get(route.params.id));
   if (!item) return <NotListed title="Session" />;
   return (

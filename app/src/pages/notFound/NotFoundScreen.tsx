@@ -3,7 +3,7 @@ import { StateView } from '@components/StateView';
 import { Button } from '@components/ui/button';
 import { returnHome } from '@navigation/navigate';
 
-export default function NotFoundScreen() {
+export function NotFoundScreen() {
   return (
     <Screen title="Page not found" leading="menu">
       <ScrollBody>

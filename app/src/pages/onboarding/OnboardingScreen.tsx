@@ -100,7 +100,7 @@ function Questions() {
   );
 }
 
-export default function OnboardingScreen() {
+export function OnboardingScreen() {
   return (
     <BesideLandscape>
       <Questions />

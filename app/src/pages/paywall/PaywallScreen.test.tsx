@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { provideServices } from '@services/index';
 import { useAccount } from '@store/account';
 import { billing as website } from '../../../release/billing.web';
-import PaywallScreen from './PaywallScreen';
+import { PaywallScreen } from './PaywallScreen';
 
 jest.mock('@api/billing', () => ({
   getLegalLinks: async () => ({ termsUrl: 'https://fernhour.test/terms', privacyUrl: null }),

@@ -9,7 +9,7 @@ import { refreshAccount, useAccount } from '@store/account';
 import { StorePaywall } from './StorePaywall';
 import { WebsitePaywall } from './WebsitePaywall';
 
-export default function PaywallScreen() {
+export function PaywallScreen() {
   const accountId = useAccount(({ user }) => user?.id);
   const subscribed = useSubscribed();
   const focused = useIsFocused();

@@ -13,7 +13,7 @@ export const BILLED_EVERY: Record<Plan, string> = {
   annual: 'every year',
 };
 
-export const trialText = ({ count, unit }: TrialLength): string => `${countOf(count, unit)} free`;
+const trialText = ({ count, unit }: TrialLength): string => `${countOf(count, unit)} free`;
 
 export function savingText(offer: PlanOffer, offers: PlanOffer[]): string | undefined {
   const saving = savingOf(offer, offers);

@@ -1,4 +1,4 @@
-import { formatClock, loopsAt, type ContentSummary } from '@fernhour/domain';
+import { formatClock, type ContentSummary } from '@fernhour/domain';
 import { View } from 'react-native';
 import { useListing } from '@components/catalogue/useListing';
 import { ProblemView } from '@components/player/ProblemView';
@@ -6,7 +6,7 @@ import { Scrubber } from '@components/player/Scrubber';
 import { Transport } from '@components/player/Transport';
 import { Heading, Text } from '@components/ui/text';
 import { useScreenInsets } from '@hooks/useScreenInsets';
-import { usePlayer } from '@player/state';
+import { useLoops, usePlayer } from '@player/state';
 import { Extras } from './Extras';
 import { Foot } from './Foot';
 
@@ -14,8 +14,6 @@ interface ControlsProps {
   item: ContentSummary;
   dim: boolean;
 }
-
-const useLoops = () => usePlayer(({ queue, index }) => loopsAt(queue, index));
 
 function Title({ item, dim, docked }: ControlsProps & { docked?: boolean }) {
   const { byline } = useListing(item);

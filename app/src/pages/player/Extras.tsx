@@ -6,7 +6,7 @@ import { FavoriteButton } from '@components/library/FavoriteButton';
 import { QueueList } from '@components/player/QueueList';
 import { SleepTimerButton, SleepTimerChoices } from '@components/player/SleepTimer';
 import { IconButton } from '@components/ui/button';
-import { usePlayer } from '@player/state';
+import { useHasNext } from '@player/state';
 
 type Panel = 'timer' | 'queue';
 
@@ -21,7 +21,7 @@ const LOOKS = {
 
 /** The timer and the queue open in place, on the dark ground: a sheet would light up a bedroom. */
 export function Extras({ item, docked }: { item: ContentSummary; docked?: boolean }) {
-  const hasNext = usePlayer(({ queue, index }) => index < queue.length - 1);
+  const hasNext = useHasNext();
   const [wanted, setWanted] = useState<Panel | null>(null);
   const timerButton = useRef<View>(null);
   const panel = wanted === 'queue' && !hasNext ? null : wanted;

@@ -3,7 +3,7 @@ import { goBack } from '@navigation/navigate';
 import { anItem } from '../../../../domain/test/builders';
 import { listen, settle, start } from '../../../test/listening';
 import { phone } from '../../../test/nativePlayer';
-import PlayerScreen from './PlayerScreen';
+import { PlayerScreen } from './PlayerScreen';
 
 jest.mock('@navigation/navigate', () => ({ go: jest.fn(), goBack: jest.fn() }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));

@@ -17,7 +17,7 @@ function Playing({ item }: { item: ContentSummary }) {
   return <KindView item={item} />;
 }
 
-export default function PlayerScreen() {
+export function PlayerScreen() {
   const item = usePlayer((state) => state.item);
   const focused = useIsFocused();
   const closed = item === null;

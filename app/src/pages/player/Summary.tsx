@@ -1,4 +1,4 @@
-import { localDateOf, wholeMinutes, type ContentSummary, type LocalDate } from '@fernhour/domain';
+import { startDateOf, wholeMinutes, type ContentSummary, type LocalDate } from '@fernhour/domain';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,9 +45,7 @@ function Figure({ icon, color, value, unit }: FigureProps) {
 /** Why the streak did not grow today, if it did not. */
 function streakNote(completed: readonly Played[], today: LocalDate): string | null {
   if (completed.length === 0) return 'A session joins your streak once you have played 90% of it.';
-  const days = completed.map(({ session }) =>
-    localDateOf(Date.parse(session.startedAt), session.timezone),
-  );
+  const days = completed.map(({ session }) => startDateOf(session));
   return days.includes(today) ? null : 'This session counts for the day on which you began it.';
 }
 

@@ -10,8 +10,8 @@ import { usePlayer } from '@player/state';
 import { forgetPicture, measurePicture } from '@player/video/picture';
 import { aPattern } from '../../../../domain/test/breath';
 import { anItem } from '../../../../domain/test/builders';
-import BreathView from './breath/BreathView';
-import WorkoutView from './video/WorkoutView';
+import { BreathView } from './breath/BreathView';
+import { WorkoutView } from './video/WorkoutView';
 
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');

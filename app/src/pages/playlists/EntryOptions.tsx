@@ -7,7 +7,7 @@ import { Sheet } from '@components/ui/sheet';
 import { Text } from '@components/ui/text';
 import { haptics } from '@helper/haptics';
 import { toast } from '@helper/toast';
-import { usePlay } from '@hooks/usePlay';
+import { play } from '@navigation/play';
 import { placePlaylistItem, removePlaylistItem, undoing } from '@store/writes';
 import { useEntries, type Entry } from './useEntries';
 
@@ -19,7 +19,6 @@ interface EntryOptionsProps {
 
 /** It stays open after a move, so that a keyboard or screen reader can move a row several places. */
 export function EntryOptions({ playlist, entry: { contentId, item }, onClose }: EntryOptionsProps) {
-  const play = usePlay();
   const { entries, available } = useEntries(playlist);
   const index = entries.findIndex((entry) => entry.contentId === contentId);
   const others = entries.filter((entry) => entry.contentId !== contentId);

@@ -3,7 +3,7 @@ import { useCatalogue } from '@store/catalogue';
 import { useLibrary } from '@store/library';
 import { placePlaylistItem } from '@store/writes';
 import { anItem } from '../../../../domain/test/builders';
-import PlaylistScreen from './PlaylistScreen';
+import { PlaylistScreen } from './PlaylistScreen';
 
 jest.mock('@store/writes');
 // Metro gives phones the package's "react-native" entry, which Jest does not look for.

@@ -82,7 +82,7 @@ function Gone() {
   );
 }
 
-export default function PlaylistScreen({ route }: ScreenProps<'Playlist'>) {
+export function PlaylistScreen({ route }: ScreenProps<'Playlist'>) {
   const playlist = useLibrary(({ playlists }) =>
     playlists.find(({ id }) => id === route.params.id),
   );

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { PlaylistCover } from '@components/library/PlaylistCover';
 import { Button } from '@components/ui/button';
 import { Heading, Text } from '@components/ui/text';
-import { usePlay } from '@hooks/usePlay';
 import { useSubscribed } from '@hooks/useSubscribed';
 import { useWide } from '@hooks/useWide';
+import { play } from '@navigation/play';
 import { useEntries } from './useEntries';
 
 export function PlaylistSummary({ playlist, onAdd }: { playlist: Playlist; onAdd: () => void }) {
-  const play = usePlay();
   const wide = useWide();
   const subscribed = useSubscribed();
   const { entries, available, summary } = useEntries(playlist);

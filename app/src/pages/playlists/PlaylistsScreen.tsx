@@ -11,8 +11,8 @@ import { StateView } from '@components/StateView';
 import { Button, IconButton } from '@components/ui/button';
 import { Pressable } from '@components/ui/pressable';
 import { Sheet } from '@components/ui/sheet';
-import { usePlay } from '@hooks/usePlay';
 import { go } from '@navigation/navigate';
+import { play } from '@navigation/play';
 import { useLibrary } from '@store/library';
 import { PlaylistOptions } from './PlaylistOptions';
 import { useEntries } from './useEntries';
@@ -21,7 +21,6 @@ function PlaylistRow({ item: playlist }: { item: Playlist }) {
   const [optionsFor, setOptionsFor] = useState<string | null>(null);
   const { id, name } = playlist;
   const { available, summary } = useEntries(playlist);
-  const play = usePlay();
   return (
     <View className="flex-row items-center rounded-xl bg-card pr-1 shadow-sm">
       <Pressable
@@ -51,7 +50,7 @@ function PlaylistRow({ item: playlist }: { item: Playlist }) {
   );
 }
 
-export default function PlaylistsScreen() {
+export function PlaylistsScreen() {
   const playlists = useLibrary((library) => library.playlists);
   const [creating, setCreating] = useState(false);
   const create = { icon: 'add', label: 'New playlist', onPress: () => setCreating(true) } as const;

@@ -1,4 +1,10 @@
-import { countOf, formatLength, type ContentSummary, type Playlist } from '@fernhour/domain';
+import {
+  countOf,
+  formatLength,
+  totalSec,
+  type ContentSummary,
+  type Playlist,
+} from '@fernhour/domain';
 import { useMemo } from 'react';
 import { useCatalogue } from '@store/catalogue';
 
@@ -17,7 +23,7 @@ export function useEntries({ items }: Playlist) {
       item: contentById.get(contentId),
     }));
     const available = entries.flatMap(({ item }) => item ?? []);
-    const seconds = available.reduce((sum, { durationSec }) => sum + durationSec, 0);
+    const seconds = totalSec(available);
     const summary =
       countOf(entries.length, 'item') + (seconds > 0 ? ` · ${formatLength(seconds)}` : '');
     return { entries, available, summary };

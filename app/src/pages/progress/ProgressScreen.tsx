@@ -95,7 +95,7 @@ function Report() {
   );
 }
 
-export default function ProgressScreen() {
+export function ProgressScreen() {
   return (
     <Screen title="Progress" leading="menu">
       <WhenLoaded what="your progress" skeleton={skeleton}>

@@ -1,12 +1,10 @@
-import type { Session, SessionPage } from '@fernhour/domain';
+import { newestFirst, type Session, type SessionPage } from '@fernhour/domain';
 import { useMemo, useState } from 'react';
 import { currentReplica, useLibrary } from '@store/library';
 
 /** Newest first and once each. Of two copies, the one later in `sessions` wins. */
 const distinct = (sessions: Session[]) =>
-  [...new Map(sessions.map((session) => [session.clientId, session])).values()].sort(
-    (a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt),
-  );
+  newestFirst(new Map(sessions.map((session) => [session.clientId, session])).values());
 
 /** The sessions on the device, then older pages from the server for as long as the screen is open. */
 export function useHistory() {

@@ -27,7 +27,7 @@ function NoReminders() {
   );
 }
 
-export default function RemindersScreen() {
+export function RemindersScreen() {
   const reminders = useLibrary((state) => state.reminders);
   const [draft, setDraft] = useState<{ reminder: Reminder; isNew: boolean } | null>(null);
   const { openAlarmSettings } = services().reminders;

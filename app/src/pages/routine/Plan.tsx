@@ -14,7 +14,7 @@ import { Section } from '@components/Section';
 import { Button, IconButton } from '@components/ui/button';
 import { Sheet } from '@components/ui/sheet';
 import { Text } from '@components/ui/text';
-import { usePlay } from '@hooks/usePlay';
+import { play } from '@navigation/play';
 import { saveRoutine } from './saveRoutine';
 import { ShortfallNotice } from './ShortfallNotice';
 import { useRoutine } from './useRoutine';
@@ -22,7 +22,6 @@ import { useRoutine } from './useRoutine';
 const SWAPS_SHOWN = 12;
 
 export function Plan() {
-  const play = usePlay();
   const { request, parts, shortfall, swapsFor, swap } = useRoutine();
   const [swapping, setSwapping] = useState<ContentSummary | null>(null);
   const swaps = swapping ? swapsFor(swapping).slice(0, SWAPS_SHOWN) : [];

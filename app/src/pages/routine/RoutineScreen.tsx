@@ -4,7 +4,7 @@ import { LoadFailed } from '@components/StateView';
 import { refreshCatalogue, useCatalogue } from '@store/catalogue';
 import { Plan } from './Plan';
 
-export default function RoutineScreen() {
+export function RoutineScreen() {
   const status = useCatalogue((state) => state.status);
   return (
     <Screen title="Your routine" measure="reading">

@@ -34,7 +34,7 @@ function useQuestion({ route: { params }, navigation }: ScreenProps<'Search'>) {
   return { text, setText, tab, setTab };
 }
 
-export default function SearchScreen(props: ScreenProps<'Search'>) {
+export function SearchScreen(props: ScreenProps<'Search'>) {
   const { text, setText, tab, setTab } = useQuestion(props);
   const query = useDeferredValue(text.trim());
   const index = useSearch();

@@ -1,4 +1,4 @@
-import { foldedWords } from '@fernhour/domain';
+import { byId, foldedWords } from '@fernhour/domain';
 import MiniSearch, { type Query, type SearchResult } from 'minisearch';
 import { entriesOf, type Entry, type Library } from './entries';
 
@@ -42,7 +42,7 @@ const wordsIn = (field: keyof Entry, { match }: SearchResult) =>
 
 export async function buildSearch(library: Library): Promise<Search> {
   const entries = entriesOf(library);
-  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const entryById = byId(entries);
   const index = new MiniSearch<Entry>({
     fields: ['title', 'keywords', 'description'],
     tokenize,
@@ -54,7 +54,7 @@ export async function buildSearch(library: Library): Promise<Search> {
     results
       .map((result) => ({ id: result.id, inTitle: Math.min(wordsIn('title', result), words) }))
       .sort((a, b) => b.inTitle - a.inTitle)
-      .flatMap(({ id }) => byId.get(id) ?? []);
+      .flatMap(({ id }) => entryById.get(id) ?? []);
 
   return (query) => {
     if (query.trim() === '') return entries;

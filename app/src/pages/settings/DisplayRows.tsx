@@ -2,7 +2,7 @@ import { QUALITY_HINTS, QUALITY_LABELS, VIDEO_QUALITIES, type User } from '@fern
 import { RowGroup } from '@components/Rows';
 import { setAppearance, useAppearance } from '@store/appearance';
 import { updateProfile } from '@store/writes';
-import { ChoiceRow } from './SheetRow';
+import { SelectRow } from './SheetRow';
 
 const QUALITIES = VIDEO_QUALITIES.map((value) => ({
   value,
@@ -26,21 +26,21 @@ export function DisplayRows({ user }: { user: User }) {
   const mode = useAppearance((state) => state.mode);
   return (
     <RowGroup>
-      <ChoiceRow
+      <SelectRow
         title="Default video quality"
         icon="videocam-outline"
         options={QUALITIES}
         value={user.videoQuality}
         onChange={(videoQuality) => updateProfile({ videoQuality })}
       />
-      <ChoiceRow
+      <SelectRow
         title="Cellular streaming limit"
         icon="cellular-outline"
         options={CELLULAR_LIMITS}
         value={user.cellularMaxQuality}
         onChange={(cellularMaxQuality) => updateProfile({ cellularMaxQuality })}
       />
-      <ChoiceRow
+      <SelectRow
         title="Appearance"
         icon="contrast-outline"
         options={APPEARANCES}

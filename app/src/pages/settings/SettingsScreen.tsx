@@ -7,7 +7,7 @@ import { AccountRows } from './AccountRows';
 import { DisplayRows } from './DisplayRows';
 import { PracticeRows } from './PracticeRows';
 
-export default function SettingsScreen() {
+export function SettingsScreen() {
   const user = useAccount((state) => state.user);
   if (!user) return null;
   return (

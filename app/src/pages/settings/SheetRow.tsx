@@ -27,18 +27,18 @@ export function SheetRow({
   );
 }
 
-interface ChoiceRowProps<Value> extends RowLook {
+interface SelectRowProps<Value> extends RowLook {
   options: readonly { value: Value; label: string; hint?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-export function ChoiceRow<Value extends string>({
+export function SelectRow<Value extends string>({
   options,
   value,
   onChange,
   ...row
-}: ChoiceRowProps<Value>) {
+}: SelectRowProps<Value>) {
   return (
     <SheetRow {...row} subtitle={options.find((option) => option.value === value)?.label ?? ''}>
       {(close) => (

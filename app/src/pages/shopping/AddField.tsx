@@ -1,5 +1,5 @@
 import { LIMITS } from '@fernhour/domain';
-import { readIngredient } from '@fernhour/domain/kitchen';
+import { readTypedEntry } from '@fernhour/domain/kitchen';
 import { useState } from 'react';
 import { Button } from '@components/ui/button';
 import { Input } from '@components/ui/input';
@@ -11,7 +11,7 @@ export function AddField() {
   const typed = text.trim();
 
   function add() {
-    if (!typed || !addToList([readIngredient(typed)], null)) return;
+    if (!typed || !addToList([readTypedEntry(typed)], null)) return;
     toast(`Added ${typed}`);
     setText('');
   }

@@ -5,7 +5,7 @@ import { ROUTES, type ScreenProps } from '@navigation/routes';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
-export default function SignInScreen({ route }: ScreenProps<'SignUp' | 'SignIn'>) {
+export function SignInScreen({ route }: ScreenProps<'SignUp' | 'SignIn'>) {
   const mode = route.name === 'SignUp' ? 'signup' : 'signin';
   const [{ email, sent }, setProgress] = useState({ email: '', sent: false });
   return (

@@ -38,7 +38,7 @@ function Scene({ short }: { short: boolean }) {
   );
 }
 
-export default function WelcomeScreen() {
+export function WelcomeScreen() {
   const wide = useWide();
   const short = useTightFit().short && !wide;
   const { bottom } = useSafeAreaInsets();

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { haptics } from '@helper/haptics';
-import { Icon, type IconName } from '../icon';
 import { Pressable } from '../pressable';
 import { Text } from '../text';
 
@@ -8,13 +7,11 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  icon?: IconName;
   role?: 'checkbox' | 'radio' | 'tab';
 }
 
 /** A pill that is on or off. It looks 36 high and answers to 44. */
-export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: ChipProps) {
-  const ink = selected ? 'onAccent' : 'ink';
+export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps) {
   return (
     <Pressable
       role={role}
@@ -25,9 +22,8 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
         onPress();
       }}>
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${selected ? 'border-accent bg-accent' : 'border-border bg-card'}`}>
-        {icon && <Icon name={icon} size={15} color={ink} />}
-        <Text size="sm" weight="semibold" tone={ink}>
+        className={`min-h-9 flex-row items-center justify-center rounded-full border px-4 ${selected ? 'border-accent bg-accent' : 'border-border bg-card'}`}>
+        <Text size="sm" weight="semibold" tone={selected ? 'onAccent' : 'ink'}>
           {label}
         </Text>
       </View>

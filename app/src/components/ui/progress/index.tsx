@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import type { ColorName } from '@constants/tokens';
 import { useTheme } from '@hooks/useTheme';
 
 interface ProgressBarProps {
@@ -8,7 +7,6 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   value: number;
   height?: number;
-  color?: ColorName;
   onNight?: boolean;
 }
 
@@ -16,7 +14,7 @@ export function ProgressBar({
   label,
   value,
   height = 6,
-  color = 'accent',
+
   onNight,
 }: ProgressBarProps) {
   const { colors } = useTheme();
@@ -36,7 +34,7 @@ export function ProgressBar({
         height={height}
         borderWidth={0}
         borderRadius={height}
-        color={colors[color]}
+        color={colors.accent}
       />
     </View>
   );

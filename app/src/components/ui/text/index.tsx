@@ -25,8 +25,6 @@ const look = tva({
       onAccent: 'text-on-accent',
       onNight: 'text-on-night',
       onNightMuted: 'text-on-night-muted',
-      success: 'text-success',
-      warning: 'text-warning',
       danger: 'text-danger',
     },
   },

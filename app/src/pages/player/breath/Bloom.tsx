@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -8,6 +8,7 @@ import Animated, {
 import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { FIXED_COLORS, SCENE_COLORS } from '@constants/tokens';
 import { frondPath } from '@helper/fern';
+import { useSvgId } from '@hooks/useSvgId';
 
 const { accent, breathe } = FIXED_COLORS;
 const { sky, ridges } = SCENE_COLORS.day;
@@ -27,8 +28,6 @@ interface BloomProps {
   /** From 0, with the lungs empty, to 1. */
   fullness: DerivedValue<number>;
 }
-
-const useSvgId = () => useId().replace(/\W/g, '');
 
 function Frond({
   size,

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Landscape } from '@components/Landscape';
+import { Landscape, MIDNIGHT } from '@components/Landscape';
 import { Announcement } from '@components/player/Announcement';
 import { PlayerHeader } from '@components/player/PlayerHeader';
 import { ProblemView } from '@components/player/ProblemView';
@@ -16,7 +16,6 @@ import { Guide } from './Guide';
 import { PHASES } from './phases';
 import { useCues } from './useCues';
 
-const MIDNIGHT = 0;
 const LARGEST_GUIDE = 560;
 
 const rhythmOf = (pattern: BreathPattern) =>
@@ -34,7 +33,7 @@ function useBreath() {
   return { pattern, phase: leadInSec > 0 ? null : phase, seconds: leadInSec || leftSec, count };
 }
 
-export default function BreathView({ item }: { item: ContentSummary }) {
+export function BreathView({ item }: { item: ContentSummary }) {
   const { pattern, phase, seconds, count } = useBreath();
   const playing = usePlayer((state) => state.playing);
   const problem = usePlayer((state) => state.problem);

@@ -6,7 +6,7 @@ import { SkipButton } from '@components/player/Transport';
 import { IconButton } from '@components/ui/button';
 import { haptics } from '@helper/haptics';
 import { seekTo } from '@player/controls';
-import { usePlayer } from '@player/state';
+import { useHasNext, usePlayer } from '@player/state';
 import { Menu } from './Menu';
 import { QualityMenu } from './QualityMenu';
 import type { FullScreen } from './useFullScreen';
@@ -31,7 +31,7 @@ function ExerciseButton({ way }: { way: 'back' | 'forward' }) {
 
 function Options({ fullScreen }: { fullScreen: FullScreen | null }) {
   const title = usePlayer(({ label }) => label ?? 'Queue');
-  const hasNext = usePlayer(({ queue, index }) => index < queue.length - 1);
+  const hasNext = useHasNext();
   return (
     <View className="shrink flex-row flex-wrap items-center justify-center">
       <QualityMenu />

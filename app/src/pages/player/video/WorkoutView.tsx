@@ -48,7 +48,7 @@ function Stopped({ item, problem }: { item: ContentSummary; problem: Problem }) 
   );
 }
 
-export default function WorkoutView({ item }: { item: ContentSummary }) {
+export function WorkoutView({ item }: { item: ContentSummary }) {
   const problem = usePlayer((state) => state.problem);
   const { over, frame, pictureHeight, large, digits, inline } = useLayout();
   const safe = useSafeAreaInsets();

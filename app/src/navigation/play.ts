@@ -1,10 +1,10 @@
 import { countOf, playableQueue, type ContentSummary } from '@fernhour/domain';
 import { toast } from '@helper/toast';
-import { openPaywall, requireMember } from '@navigation/gates';
-import { go } from '@navigation/navigate';
 import { playQueue, resume, type QueueOptions } from '@player/controls';
 import { usePlayer } from '@player/state';
 import { subscribedNow } from '@store/account';
+import { openPaywall, requireMember } from './gates';
+import { go } from './navigate';
 
 /** Opens the player and carries on with what it holds. */
 export function returnToPlayer(): void {
@@ -22,7 +22,8 @@ function explainNothingPlayable(items: readonly ContentSummary[]): void {
   });
 }
 
-function play(items: readonly ContentSummary[], options: QueueOptions = {}): void {
+/** Plays what the member may of `items`, in order. A visitor signs up; a locked item leads to the Paywall. */
+export function play(items: readonly ContentSummary[], options: QueueOptions = {}): void {
   const { startIndex = 0 } = options;
   const first = items[startIndex];
   if (!requireMember(first)) return;
@@ -37,6 +38,3 @@ function play(items: readonly ContentSummary[], options: QueueOptions = {}): voi
   playQueue(queue, { ...options, startIndex: index });
   go('Player');
 }
-
-/** Plays what the member may of `items`, in order. A visitor signs up; a locked item leads to the Paywall. */
-export const usePlay = () => play;
