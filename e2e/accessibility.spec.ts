@@ -8,10 +8,10 @@ import type * as Routes from '../app/src/navigation/routes';
 import { expectAccessible } from './support/axe';
 import { test as base, expect } from './support/fixtures';
 import { expectSoundLayout } from './support/layout';
-import { addPlaylist, addSession, itemTitled, type Member } from './support/library';
+import { addPlaylist, addSession, itemTitled } from './support/library';
 import { setSpeed, watchMedia } from './support/media';
 import { expectSilence, playheadPasses } from './support/player';
-import type { MemberOptions } from './support/stage';
+import type { Member, MemberOptions } from './support/stage';
 import { button, heading } from './support/steps';
 
 // Node reads the app's files as CommonJS.

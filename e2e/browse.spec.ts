@@ -6,9 +6,8 @@ import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, test } from './support/fixtures';
 import { itemTitled } from './support/library';
 import type { Stage } from './support/stage';
-import { button, heading } from './support/steps';
+import { button, checkbox, heading } from './support/steps';
 
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const card = (page: Page, title = '') =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 const cards = (page: Page) => button(page, /, \d+ min/);
@@ -30,8 +29,8 @@ test('Acceptance check 3: "no equipment" and 15 min list only what needs nothing
   // Tall enough for every result to be mounted.
   await page.setViewportSize({ ...DESKTOP, height: 2000 });
   await page.goto('/move');
-  await chip(page, 'No equipment').click();
-  await chip(page, 'Up to 15 min').click();
+  await checkbox(page, 'No equipment').click();
+  await checkbox(page, 'Up to 15 min').click();
 
   await expect(cards(page)).toHaveCount(wanted.length);
   for (const { title } of wanted) await expect(card(page, title)).toBeVisible();
@@ -46,7 +45,7 @@ test('filters and the place in the list survive Back, and a new filter starts at
   const all = await meditations(stage);
   const far = card(page, all.filter(({ durationSec }) => durationSec <= 600)[40]?.title);
   await page.goto('/meditate');
-  await chip(page, 'Up to 10 min').click();
+  await checkbox(page, 'Up to 10 min').click();
   await cards(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 500);
@@ -60,11 +59,11 @@ test('filters and the place in the list survive Back, and a new filter starts at
   await expect(button(page, 'Add to playlist')).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL('/meditate?minutes=10');
-  await expect(chip(page, 'Up to 10 min')).toBeChecked();
+  await expect(checkbox(page, 'Up to 10 min')).toBeChecked();
   await expect.poll(top).toBe(before);
   expect(await cards(page).count()).toBeLessThan(40);
 
-  await chip(page, 'Up to 10 min').click();
+  await checkbox(page, 'Up to 10 min').click();
   await expect(page).toHaveURL('/meditate');
   await expect(card(page, all[0]?.title)).toBeInViewport();
 });
@@ -74,7 +73,7 @@ test('nonsense in the URL is ignored, and an empty result offers to clear the fi
 }) => {
   await page.goto('/move?kind=dumbbell&minutes=banana&free=yes&free=no&topic=%3Cb%3E');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Dumbbell']);
-  await chip(page, 'No equipment').click();
+  await checkbox(page, 'No equipment').click();
   await expect(heading(page, 'No sessions match these filters')).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(card(page, 'Bodyweight Basics')).toBeVisible();
@@ -83,17 +82,17 @@ test('nonsense in the URL is ignored, and an empty result offers to clear the fi
 test('chips beyond the edge can be reached with a mouse and with a keyboard', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/breathe');
-  await expect(chip(page, 'Free')).toBeAttached();
-  await expect(chip(page, 'Free')).not.toBeInViewport({ ratio: 1 });
+  await expect(checkbox(page, 'Free')).toBeAttached();
+  await expect(checkbox(page, 'Free')).not.toBeInViewport({ ratio: 1 });
   await button(page, 'Scroll right').click();
-  await expect(chip(page, 'Free')).toBeInViewport({ ratio: 1 });
+  await expect(checkbox(page, 'Free')).toBeInViewport({ ratio: 1 });
   await button(page, 'Scroll left').click();
-  await expect(chip(page, 'Free')).not.toBeInViewport({ ratio: 1 });
+  await expect(checkbox(page, 'Free')).not.toBeInViewport({ ratio: 1 });
 
-  await chip(page, 'Up to 5 min').press('Tab');
+  await checkbox(page, 'Up to 5 min').press('Tab');
   await page.keyboard.press('Space');
-  await expect(chip(page, 'Free')).toBeChecked();
-  await expect(chip(page, 'Free')).toBeInViewport({ ratio: 1 });
+  await expect(checkbox(page, 'Free')).toBeChecked();
+  await expect(checkbox(page, 'Free')).toBeInViewport({ ratio: 1 });
 });
 
 test('Tab follows the order of the cards as they are recycled', async ({ page, stage }) => {

@@ -5,9 +5,8 @@ import { eq } from 'drizzle-orm';
 import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, test } from './support/fixtures';
 import type { Stage } from './support/stage';
-import { button, cutOff, heading } from './support/steps';
+import { button, checkbox, cutOff, heading } from './support/steps';
 
-const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const ingredient = (page: Page, name: string) =>
   page.getByRole('listitem').filter({ hasText: name });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));

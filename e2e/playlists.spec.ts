@@ -4,13 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
-import {
-  addPlaylist,
-  createPlaylist,
-  itemTitled,
-  playlistNames,
-  type Member,
-} from './support/library';
+import { addPlaylist, createPlaylist, itemTitled, playlistNames } from './support/library';
+import type { Member } from './support/stage';
 import { button, heading } from './support/steps';
 
 const rows = (page: Page) => button(page, /^Options for /);

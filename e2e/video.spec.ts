@@ -1,14 +1,8 @@
 import { expectAccessible } from './support/axe';
 import { DESKTOP, expect, test } from './support/fixtures';
+import { itemTitled } from './support/library';
 import { setSpeed, watchMedia } from './support/media';
-import {
-  expectSilence,
-  itemCalled,
-  playheadPasses,
-  playItem,
-  press,
-  sessionsOf,
-} from './support/player';
+import { expectSilence, playheadPasses, playItem, press, sessionsOf } from './support/player';
 import { button, heading } from './support/steps';
 
 const WORKOUT = 'Full-Body Twenty';
@@ -165,7 +159,7 @@ test('floor mode counts each exercise down and steps between them', async ({
   signIn,
 }) => {
   const { api } = await signIn({ videoQuality: '480' });
-  const { segments } = await api('GET', `/content/${(await itemCalled(stage, WORKOUT)).id}`);
+  const { segments } = await api('GET', `/content/${(await itemTitled(stage, WORKOUT)).id}`);
   const [first, second, third] = segments;
   await playItem(page, stage, WORKOUT);
   await playheadPasses(page, 1);

@@ -3,17 +3,15 @@ import type { ItemInput, Stored } from '@fernhour/domain/editor';
 import type { Page } from '@playwright/test';
 import { anItemInput } from '../../domain/test/inputs';
 import { test as base, DESKTOP, expect } from './fixtures';
-import type { Stage } from './stage';
+import type { Member, Stage } from './stage';
 import { answerCode, button, heading } from './steps';
-
-type Editor = Awaited<ReturnType<Stage['addMember']>>;
 
 export async function enterCode(page: Page, stage: Stage, email: string) {
   await answerCode(page, stage, email);
   await page.keyboard.press('Enter');
 }
 
-export const test = base.extend<{ editor: Editor }>({
+export const test = base.extend<{ editor: Member }>({
   viewport: DESKTOP,
   // A worker fixture of their own gives these tests their own workers, and so a library to change.
   stage: [({ stage }, provide) => provide(stage), { scope: 'worker' }],
@@ -27,7 +25,7 @@ export const test = base.extend<{ editor: Editor }>({
   },
 });
 
-export const addItem = (editor: Editor, fields: Partial<ItemInput>) =>
+export const addItem = (editor: Member, fields: Partial<ItemInput>) =>
   editor.api<Stored<ItemInput>>('PUT', `/editor/items/${randomUUID()}`, {
     version: 0,
     values: anItemInput(fields),

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ContentSummary, Playlist } from '@fernhour/domain';
 import type { Page } from '@playwright/test';
-import type { Stage } from './stage';
+import type { Member, Stage } from './stage';
 import { button } from './steps';
-
-export type Member = Awaited<ReturnType<Stage['addMember']>>;
 
 export async function itemTitled(stage: Stage, title: string): Promise<ContentSummary> {
   const item = (await stage.catalogue()).content.find((item) => item.title === title);

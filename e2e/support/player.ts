@@ -1,34 +1,22 @@
-import { randomUUID } from 'node:crypto';
-import type { ContentSummary, SessionPage } from '@fernhour/domain';
+import type { SessionPage } from '@fernhour/domain';
 import { expect, type Page } from '@playwright/test';
+import { addPlaylist, itemTitled } from './library';
 import { sounding } from './media';
-import type { Stage } from './stage';
+import type { Member, Stage } from './stage';
 import { button } from './steps';
-
-export type Member = Awaited<ReturnType<Stage['addMember']>>;
 
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
-export async function itemCalled(stage: Stage, title: string): Promise<ContentSummary> {
-  const item = (await stage.catalogue()).content.find((listed) => listed.title === title);
-  if (!item) throw new Error(`The sample library has no "${title}"`);
-  return item;
-}
-
 /** Opens an item's page and presses Play. */
 export async function playItem(page: Page, stage: Stage, title: string) {
-  await page.goto(`/item/${(await itemCalled(stage, title)).id}`);
+  await page.goto(`/item/${(await itemTitled(stage, title)).id}`);
   await press(page, 'Play');
 }
 
 /** Makes the playlist "Evening" and presses Play all. */
 export async function playAll(page: Page, stage: Stage, member: Member, titles: string[]) {
-  const path = `/playlists/${randomUUID()}`;
-  await member.api('PUT', path, { name: 'Evening' });
-  for (const title of titles) {
-    await member.api('PUT', `${path}/items/${(await itemCalled(stage, title)).id}`, {});
-  }
-  await page.goto(path);
+  const items = await Promise.all(titles.map((title) => itemTitled(stage, title)));
+  await page.goto(await addPlaylist(member, 'Evening', items));
   await press(page, 'Play all');
 }
 

@@ -80,3 +80,4 @@ export async function startStage(sites: Partial<typeof SITES> = SITES) {
 }
 
 export type Stage = Awaited<ReturnType<typeof startStage>>;
+export type Member = Awaited<ReturnType<Stage['addMember']>>;
