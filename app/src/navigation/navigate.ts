@@ -1,4 +1,3 @@
-import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import {
   CommonActions,
   createNavigationContainerRef,
@@ -72,7 +71,7 @@ export const closeMenu = (): void => navigationRef.dispatch(DrawerActions.closeD
 /** An open drawer is an entry in the browser's history, which must be gone before the next is added. */
 export function afterClosingMenu(move: () => void): void {
   const drawer = navigationRef.getRootState() as DrawerNavigationState<ParamListBase>;
-  if (getDrawerStatusFromState(drawer) === 'closed') return move();
+  if (!drawer.history.some(({ type }) => type === 'drawer')) return move();
   const stop = navigationRef.addListener('state', () => {
     stop();
     setTimeout(move);

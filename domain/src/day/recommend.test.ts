@@ -52,3 +52,9 @@ test('nutrition offers the meal of the hour', () => {
   );
   expect(shelves([], { dayPart: 'evening' }, recipes)[0].items[0].mealType).toBe('dinner');
 });
+
+test('without a subscription, locked items still show between the free ones', () => {
+  const content = [true, false].flatMap((free) => many(10, { tags: ['stress'], free }));
+  const [{ items }] = shelves(content, { subscribed: false });
+  expect(items.slice(0, 4).map(({ free }) => free)).toEqual([true, false, true, false]);
+});

@@ -33,7 +33,16 @@ function fit(item: Listed, { dayPart, preferredMinutes }: Taste): number {
   return timing - minutesOff / 10;
 }
 
-/** A shelf for each goal, led by what can be played. In the evening, sleep comes first. */
+/** Playable and locked items take turns, a playable one first: something to do now, and a look at the rest. */
+function byTurns(ranked: Listed[], { subscribed }: Taste): Listed[] {
+  const playable = ranked.filter((item) => isPlayable(item, subscribed));
+  const locked = ranked.filter((item) => !isPlayable(item, subscribed));
+  return Array.from({ length: SHELF_SIZE }, (_, turn) => [playable[turn], locked[turn]])
+    .flat()
+    .filter((item) => item !== undefined);
+}
+
+/** A shelf for each goal. In the evening, sleep comes first. */
 export function recommend(
   library: { content: readonly ContentSummary[]; recipes: readonly RecipeSummary[] },
   taste: Taste,
@@ -45,10 +54,11 @@ export function recommend(
 
   return bestFirst(goals, (goal) => (goal === 'sleep' ? sleepRank : 0)).flatMap((goal) => {
     const tagged = library.content.filter((item) => item.tags.includes(goal) && !shown.has(item));
-    const items = bestFirst<Listed>(
+    const ranked = bestFirst<Listed>(
       goal === 'nutrition' ? [...library.recipes, ...tagged] : tagged,
-      (item) => (isPlayable(item, taste.subscribed) ? 10 : 0) + fit(item, taste) + luck(item.id),
-    ).slice(0, SHELF_SIZE);
+      (item) => fit(item, taste) + luck(item.id),
+    );
+    const items = byTurns(ranked, taste).slice(0, SHELF_SIZE);
     for (const item of items) shown.add(item);
     return items.length > 0 ? [{ goal, items }] : [];
   });

@@ -30,9 +30,7 @@ export function NightSky({ plan, children }: { plan: BedtimePlan | null; childre
             {plan ? `Bedtime · ${plan.timerMin} min` : 'Bedtime'}
           </Text>
           <Text size="sm" tone="onNightMuted" numberOfLines={2}>
-            {plan
-              ? describePlan(plan)
-              : 'A sleep meditation, then a sound that fades out by itself.'}
+            {plan ? describePlan(plan) : 'A meditation, then a sound that fades.'}
           </Text>
         </View>
       </View>

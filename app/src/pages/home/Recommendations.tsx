@@ -1,5 +1,5 @@
 import { recommend, type DayPart } from '@fernhour/domain';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ItemCard } from '@components/catalogue/ItemCard';
 import { Section } from '@components/Section';
 import { Shelf } from '@components/Shelf';
@@ -38,6 +38,9 @@ export function Recommendations({
     [content, recipes, goals, preferredMinutes, subscribed, today, dayPart],
   );
 
+  // The shelves below the fold follow the first frame.
+  const settled = useDeferredValue(true, false);
+
   const [first, ...rest] = shelves.map(({ goal, items }) => (
     <Section
       key={goal}
@@ -50,7 +53,7 @@ export function Recommendations({
     <>
       {first}
       {afterFirst}
-      {rest}
+      {settled && rest}
     </>
   );
 }
