@@ -224,6 +224,8 @@ test.describe('dragging', () => {
       });
 
       async function drag(from: number, to: number) {
+        // After a drop the list resets itself in idle time, which would end a drag begun sooner.
+        await page.evaluate(() => new Promise((idle) => requestIdleCallback(() => idle(null))));
         await handles.nth(from).hover();
         const [start, end] = [await edgesOf(handles.nth(from)), await edgesOf(handles.nth(to))];
         await swipe(page, source, { x: start.x + 20, y: start.y + 40 }, end.y - start.y);
