@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, type ComponentType, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useScreenInsets } from '@hooks/useScreenInsets';
 import { tabOrder } from './tabOrder';
@@ -69,5 +69,7 @@ function Cells<Item extends { id: string }>({
 export function Grid<Item extends { id: string }>(props: GridProps<Item>) {
   // A browser gives a covered screen no size, and FlashList would then mount every row to fill it.
   const covered = !useIsFocused() && Platform.OS === 'web';
-  return covered ? null : <Cells {...props} />;
+  // A tap is answered with the header and chips at once, and the rows follow that frame.
+  const settled = useDeferredValue(true, false);
+  return covered || !settled ? null : <Cells {...props} />;
 }
