@@ -1,5 +1,5 @@
 /* Fernhour's tokens, shared with the editor console. Sizes are px: a rem differs between phone and web. */
-@plugin './theme.plugin.ts';
+@plugin './theme.plugin.mts';
 
 @theme inline {
   --spacing: 4px;

@@ -1,4 +1,4 @@
-/** The one source of colour. theme.plugin.ts turns it into classes for the app and the console. */
+/** The one source of colour. theme.plugin.mts turns it into classes for the app and the console. */
 
 /** The same in both themes. `night` surfaces are the players, the minimised bar and pictures. */
 export const FIXED_COLORS = {
