@@ -11,3 +11,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// Node 24 has Web Locks, and phones do not.
+if (globalThis.navigator) Object.defineProperty(navigator, 'locks', { value: undefined });
