@@ -12,7 +12,7 @@ async function steerStore(page, choice) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** The list opens on its free sessions, and mounts only the cards near the screen. */
+/** The list mounts only the cards near the screen. */
 const scrollTo = (page, card) =>
   expect(async () => {
     await page.mouse.move(200, 400);
